@@ -1,0 +1,88 @@
+import { SymbolView, type AndroidSymbol, type SFSymbol } from 'expo-symbols';
+import { PixelRatio, Platform, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { colors, getTint, type ColorName } from '@/theme/colors';
+
+/** Each icon's SF Symbol (iOS) and Material Symbol (Android and the browser). */
+const SYMBOLS = {
+  arrowRight: ['arrow.right', 'arrow_forward'],
+  back: ['chevron.left', 'chevron_left'],
+  bell: ['bell', 'notifications'],
+  bellOff: ['bell.slash', 'notifications_off'],
+  chart: ['chart.xyaxis.line', 'show_chart'],
+  checkCircle: ['checkmark.circle', 'check_circle'],
+  chevronRight: ['chevron.right', 'chevron_right'],
+  circle: ['circle', 'radio_button_unchecked'],
+  clear: ['xmark.circle', 'cancel'],
+  clock: ['clock', 'schedule'],
+  close: ['xmark', 'close'],
+  columns: ['rectangle.split.3x1', 'view_week'],
+  dragHandle: ['line.3.horizontal', 'drag_indicator'],
+  externalLink: ['arrow.up.right.square', 'open_in_new'],
+  eyeOff: ['eye.slash', 'visibility_off'],
+  gauge: ['speedometer', 'speed'],
+  home: ['house', 'home'],
+  info: ['info.circle', 'info'],
+  lock: ['lock', 'lock'],
+  minus: ['minus', 'remove'],
+  offline: ['wifi.slash', 'wifi_off'],
+  search: ['magnifyingglass', 'search'],
+  settings: ['gearshape', 'settings'],
+  shield: ['shield', 'shield'],
+  signOut: ['rectangle.portrait.and.arrow.right', 'logout'],
+  sparkles: ['sparkles', 'auto_awesome'],
+  star: ['star', 'star'],
+  trash: ['trash', 'delete'],
+  trendDown: ['chart.line.downtrend.xyaxis', 'trending_down'],
+  trendUp: ['chart.line.uptrend.xyaxis', 'trending_up'],
+  warning: ['exclamationmark.triangle', 'warning'],
+} satisfies Record<string, [SFSymbol, AndroidSymbol]>;
+
+// The bundled Material Symbols font has outlines only.
+const FILLED_STAR_PATH = 'M12 3.4l2.6 5.7 6.2.6-4.7 4.2 1.4 6.1-5.5-3.2-5.5 3.2 1.4-6.1-4.7-4.2 6.2-.6z';
+
+export type IconName = keyof typeof SYMBOLS | 'starFilled';
+
+type IconProps = { name: IconName; size?: number; color?: ColorName };
+
+/** A decorative icon, hidden from screen readers. */
+export function Icon({ name, size = 22, color = 'textMuted' }: IconProps) {
+  const tintColor = colors[color];
+  // Android draws a symbol as text, which the system's font scale would enlarge beyond its box.
+  const symbolSize = Platform.OS === 'android' ? size / PixelRatio.getFontScale() : size;
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      {name === 'starFilled' ? (
+        <Svg width={size} height={size} viewBox="0 0 24 24">
+          <Path
+            d={FILLED_STAR_PATH}
+            fill={tintColor}
+            stroke={tintColor}
+            strokeWidth={1.5}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      ) : (
+        <SymbolView
+          name={{ ios: SYMBOLS[name][0], android: SYMBOLS[name][1], web: SYMBOLS[name][1] }}
+          size={symbolSize}
+          style={{ width: size, height: size }}
+          tintColor={tintColor}
+        />
+      )}
+    </View>
+  );
+}
+
+/** An icon on a rounded square of its own tint. */
+export function IconTile({ name, color = 'accent' }: Omit<IconProps, 'size'>) {
+  return (
+    <View
+      className="h-10 w-10 items-center justify-center rounded-xl"
+      style={{ backgroundColor: getTint(color) }}
+    >
+      <Icon name={name} color={color} />
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { Switch as NativeSwitch } from 'react-native';
+
+import { colors } from '@/theme/colors';
+
+export type SwitchProps = {
+  /** Read by screen readers. */
+  label: string;
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  disabled?: boolean;
+};
+
+export function Switch({ label, ...props }: SwitchProps) {
+  return (
+    <NativeSwitch
+      aria-label={label}
+      hitSlop={8}
+      trackColor={{ false: colors.progressTrack, true: colors.accent }}
+      thumbColor={colors.textPrimary}
+      ios_backgroundColor={colors.progressTrack}
+      {...props}
+    />
+  );
+}

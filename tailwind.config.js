@@ -1,0 +1,20 @@
+const { colors } = require('./src/theme/colors');
+const { fontFamilies } = require('./src/theme/font-families');
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./src/**/*.{ts,tsx}', './dev/*.tsx'],
+  // With the default 'media', nativewind throws "Cannot manually set color scheme" in the browser.
+  darkMode: 'class',
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: { transparent: 'transparent', ...colors },
+    extend: {
+      borderRadius: { card: '14px', inner: '10px' },
+      fontFamily: Object.fromEntries(
+        Object.entries(fontFamilies).map(([weight, family]) => [`inter-${weight}`, [family, 'sans-serif']]),
+      ),
+      opacity: { tint: '0.12' },
+    },
+  },
+};
