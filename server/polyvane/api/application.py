@@ -11,7 +11,7 @@ from starlette.middleware.gzip import GZipMiddleware
 
 from polyvane.accounts.router import router as accounts_router
 from polyvane.alerts.router import router as alerts_router
-from polyvane.api.body_limit import add_body_limit
+from polyvane.api.body_limit import BodyLimitMiddleware
 from polyvane.api.errors import add_error_handlers, describe_errors
 from polyvane.api.health import router as health_router
 from polyvane.api.response_cache import ResponseCache
@@ -56,7 +56,7 @@ def create_app(services: ApiServices) -> FastAPI:
     app.state.search_catalog = SearchCatalog()
 
     add_error_handlers(app)
-    add_body_limit(app)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware)
 
     app.include_router(health_router)
