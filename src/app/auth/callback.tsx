@@ -1,0 +1,1 @@
+export { SignInCallback as default } from '@/features/auth/sign-in-callback';

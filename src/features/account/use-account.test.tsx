@@ -1,0 +1,58 @@
+import { buildAccount } from '@tests/builders';
+import { renderWithProviders } from '@tests/render-app';
+import { setOnline, stubServer } from '@tests/stub-server';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Button, Text } from 'react-native';
+
+import { useAccount, useIsSubscriber, useUpdateAccount } from './use-account';
+
+function AccountProbe() {
+  const { data: account } = useAccount();
+  const { mutate, isError } = useUpdateAccount();
+  return (
+    <>
+      <Text>{useIsSubscriber() ? 'subscriber' : 'not a subscriber'}</Text>
+      {account && <Text>{account.digestEnabled ? 'digest on' : 'digest off'}</Text>}
+      {isError && <Text>save failed</Text>}
+      <Button title="Enable digest" onPress={() => mutate({ digestEnabled: true })} />
+    </>
+  );
+}
+
+test('a guest is not a subscriber and requests no account', async () => {
+  const { queryClient } = await renderWithProviders(<AccountProbe />);
+
+  expect(screen.getByText('not a subscriber')).toBeOnTheScreen();
+  expect(queryClient.isFetching()).toBe(0);
+});
+
+test('the tier comes from the server', async () => {
+  stubServer.setResponse('GET /account', { body: buildAccount({ tier: 'subscriber' }) });
+  await renderWithProviders(<AccountProbe />, { isSignedIn: true });
+
+  expect(await screen.findByText('subscriber')).toBeOnTheScreen();
+});
+
+test('a changed setting shows before the server answers', async () => {
+  stubServer.setResponse('PATCH /account', () => new Promise(() => {}));
+  await renderWithProviders(<AccountProbe />, { isSignedIn: true });
+  await screen.findByText('digest off');
+
+  fireEvent.press(screen.getByText('Enable digest'));
+
+  expect(await screen.findByText('digest on')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(stubServer.getRequests('PATCH /account')[0].body).toEqual({ digestEnabled: true }),
+  );
+});
+
+test('a setting that could not be saved returns to its previous value', async () => {
+  await renderWithProviders(<AccountProbe />, { isSignedIn: true });
+  await screen.findByText('digest off');
+  setOnline(false);
+
+  fireEvent.press(screen.getByText('Enable digest'));
+
+  await screen.findByText('save failed');
+  expect(screen.getByText('digest off')).toBeOnTheScreen();
+});

@@ -1,0 +1,22 @@
+import type { Services } from '@/services/context';
+import type { TokenStore } from '@/services/token-store';
+
+import { stubServer } from './stub-server';
+
+export function createMemoryTokenStore(): TokenStore {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  return {
+    apiUrl: stubServer.url,
+    tokenStore: createMemoryTokenStore(),
+    AdBanner: () => null,
+    ...overrides,
+  };
+}
