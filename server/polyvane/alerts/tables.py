@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, UniqueConstraint, false
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from polyvane.database import Base
@@ -17,8 +17,11 @@ class AlertRecord(Base):
     """An inbox entry. A `results_ready` record has no asset and no ratings."""
 
     __tablename__ = "alerts"
-    # With nulls not distinct, this also allows only one `results_ready` record per user and run.
-    __table_args__ = (UniqueConstraint("user_id", "run_id", "asset_id", postgresql_nulls_not_distinct=True),)
+    __table_args__ = (
+        # With nulls not distinct, this also allows only one `results_ready` record per user and run.
+        UniqueConstraint("user_id", "run_id", "asset_id", postgresql_nulls_not_distinct=True),
+        Index(None, "user_id", "created_at", "id"),
+    )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     user_id: Mapped[str] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
