@@ -144,6 +144,9 @@ def upgrade() -> None:
             postgresql_nulls_not_distinct=True,
         ),
     )
+    op.create_index(
+        op.f("alerts_user_id_created_at_id_index"), "alerts", ["user_id", "created_at", "id"], unique=False
+    )
     op.create_table(
         "asset_analyses",
         sa.Column("asset_id", sa.Text(), nullable=False),
@@ -263,9 +266,45 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "asset_id", name=op.f("watch_items_pkey")),
     )
     op.create_index(op.f("watch_items_asset_id_index"), "watch_items", ["asset_id"], unique=False)
+    op.create_table(
+        "queued_pushes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("alert_id", sa.BigInteger(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="platform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alert_id"], ["alerts.id"], name=op.f("queued_pushes_alert_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["push_token"],
+            ["devices.push_token"],
+            name=op.f("queued_pushes_push_token_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("queued_pushes_pkey")),
+    )
+    op.create_index(op.f("queued_pushes_alert_id_index"), "queued_pushes", ["alert_id"], unique=False)
+    op.create_index(
+        op.f("queued_pushes_platform_next_attempt_at_index"),
+        "queued_pushes",
+        ["platform", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(op.f("queued_pushes_push_token_index"), "queued_pushes", ["push_token"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("queued_pushes_push_token_index"), table_name="queued_pushes")
+    op.drop_index(op.f("queued_pushes_platform_next_attempt_at_index"), table_name="queued_pushes")
+    op.drop_index(op.f("queued_pushes_alert_id_index"), table_name="queued_pushes")
+    op.drop_table("queued_pushes")
     op.drop_index(op.f("watch_items_asset_id_index"), table_name="watch_items")
     op.drop_table("watch_items")
     op.drop_table("model_opinions")
@@ -276,6 +315,7 @@ def downgrade() -> None:
     op.drop_table("candles")
     op.drop_index(op.f("asset_analyses_run_id_index"), table_name="asset_analyses")
     op.drop_table("asset_analyses")
+    op.drop_index(op.f("alerts_user_id_created_at_id_index"), table_name="alerts")
     op.drop_table("alerts")
     op.drop_index(op.f("subscriptions_user_id_index"), table_name="subscriptions")
     op.drop_table("subscriptions")
