@@ -90,7 +90,7 @@ async def send_push(sender: PushSender, push: ClaimedPush) -> PushResult:
 
 
 def calculate_retry_delay(attempt_count: int, retry_after: timedelta) -> timedelta:
-    """Return a delay that doubles with each attempt up to `MAX_RETRY_DELAY`, and is at least `retry_after`."""
+    """Return an exponential backoff of up to `MAX_RETRY_DELAY`, or `retry_after` if that is longer."""
     multiplier = min(2 ** (attempt_count - 1), MAX_RETRY_DELAY // FIRST_RETRY_DELAY)
     delay: timedelta = FIRST_RETRY_DELAY * multiplier
     return max(delay, retry_after)

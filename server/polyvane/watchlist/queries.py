@@ -2,12 +2,46 @@
 
 from datetime import datetime
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from polyvane.accounts.tables import User
+from polyvane.assets.rows import select_rated_assets
 from polyvane.assets.tables import Asset
+from polyvane.ratings import is_direction_change
 from polyvane.watchlist.limits import is_watch_item_unpaused
+from polyvane.watchlist.schemas import WatchlistResponse
 from polyvane.watchlist.tables import WatchItem
+
+SELECT_VERSION = select(User.watchlist_version).where(User.id == bindparam("user_id"))
+
+SELECT_ROWS = (
+    select_rated_assets()
+    .add_columns(WatchItem.position, WatchItem.alert_on)
+    .join(WatchItem, WatchItem.asset_id == Asset.id)
+    .where(WatchItem.user_id == bindparam("user_id"))
+    .order_by(WatchItem.position)
+)
+
+
+async def load_watchlist(connection: AsyncConnection, user_id: str, limit: int) -> WatchlistResponse:
+    """Return the watchlist of `user_id`, in which the rows beyond `limit` are paused."""
+    # The version is read first: an edit between the two queries then costs the client a 409, whereas a
+    # newer version on older rows would let it overwrite that edit.
+    version = await connection.scalar(SELECT_VERSION, {"user_id": user_id})
+    rows = await connection.execute(SELECT_ROWS, {"user_id": user_id})
+    items = [
+        {
+            "asset_id": row["id"],
+            "alert_on": row["alert_on"],
+            "asset": dict(row),
+            "previous_rating": row["previous_rating"],
+            "direction_changed": is_direction_change(row["previous_rating"], row["rating"]),
+            "paused": row["position"] >= limit,
+        }
+        for row in rows.mappings().all()
+    ]
+    return WatchlistResponse.model_validate({"version": version or 0, "limit": limit, "items": items})
 
 
 async def list_watched_asset_ids(connection: AsyncConnection, market_id: str, now: datetime) -> list[str]:

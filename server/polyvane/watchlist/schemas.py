@@ -4,6 +4,9 @@ from polyvane.api.schemas import ApiSchema, Identifier
 from polyvane.assets.schemas import RatedAsset
 from polyvane.ratings import Rating
 
+# The range of the PostgreSQL integer column.
+MAX_VERSION = 2**31 - 1
+
 
 class WatchlistEntry(ApiSchema):
     asset_id: Identifier
@@ -11,7 +14,9 @@ class WatchlistEntry(ApiSchema):
 
 
 class WatchlistUpdate(ApiSchema):
-    version: int = Field(description="The version of the list that `items` is based on.")
+    version: int = Field(
+        ge=0, le=MAX_VERSION, description="The version of the list that `items` is based on."
+    )
     items: list[WatchlistEntry]
 
 

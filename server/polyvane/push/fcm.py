@@ -1,0 +1,112 @@
+"""Sends to Android devices through the HTTP v1 API of Firebase Cloud Messaging."""
+
+import json
+from datetime import datetime, timedelta
+from http import HTTPStatus
+
+import httpx2
+from pydantic import BaseModel, Field, JsonValue, ValidationError
+
+from polyvane.clock import Clock
+from polyvane.configuration.push import FcmConfiguration
+from polyvane.google_auth import AccessTokenProvider, load_service_account
+from polyvane.push.messages import PushMessage
+from polyvane.push.sender import PushOutcome, PushResult
+
+MESSAGING_SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
+# The notification channel that the app creates.
+ANDROID_CHANNEL_ID = "alerts"
+QUOTA_RETRY_SECONDS = 60
+
+
+class FieldViolation(BaseModel):
+    field: str = ""
+
+
+class ErrorDetail(BaseModel):
+    """An entry of type `FcmError`, which has the code, or `BadRequest`, which has the violations."""
+
+    error_code: str | None = Field(default=None, alias="errorCode")
+    field_violations: list[FieldViolation] = Field(default_factory=list, alias="fieldViolations")
+
+
+class ErrorStatus(BaseModel):
+    status: str
+    details: list[ErrorDetail] = Field(default_factory=list)
+
+
+class ErrorBody(BaseModel):
+    error: ErrorStatus
+
+
+class FcmSender:
+    def __init__(self, client: httpx2.AsyncClient, configuration: FcmConfiguration, clock: Clock) -> None:
+        account = load_service_account(configuration.service_account_path, "push.fcm.service_account_path")
+        self.client = client
+        self.clock = clock
+        self.send_path = f"/v1/projects/{account.project_id}/messages:send"
+        self.access_tokens = AccessTokenProvider(client, account, MESSAGING_SCOPE, clock)
+
+    async def send(self, message: PushMessage) -> PushResult:
+        try:
+            response = await self.post_message(message)
+            if response.status_code == HTTPStatus.UNAUTHORIZED:
+                response = await self.post_message(message)
+        except httpx2.HTTPStatusError as error:
+            return PushResult(PushOutcome.DEFERRED, f"token endpoint: HTTP {error.response.status_code}")
+        return classify_response(response)
+
+    async def post_message(self, message: PushMessage) -> httpx2.Response:
+        access_token = await self.access_tokens.get_token()
+        response = await self.client.post(
+            self.send_path,
+            headers={"authorization": f"Bearer {access_token}"},
+            json=build_payload(message, self.clock()),
+        )
+        if response.status_code == HTTPStatus.UNAUTHORIZED:
+            self.access_tokens.discard_token(access_token)
+        return response
+
+
+def build_payload(message: PushMessage, now: datetime) -> JsonValue:
+    remaining_seconds = max(0, int((message.expires_at - now).total_seconds()))
+    return {
+        "message": {
+            "token": message.push_token,
+            "notification": {"title": message.title, "body": message.body},
+            # expo-notifications parses the app's data from `body`, and identifies a message by `tag`.
+            "data": {"body": json.dumps(message.data), "tag": message.collapse_id},
+            "android": {
+                "priority": "HIGH",
+                "ttl": f"{remaining_seconds}s",
+                # A repeated `tag` replaces the notification that the phone already shows.
+                "notification": {"channel_id": ANDROID_CHANNEL_ID, "tag": message.collapse_id},
+            },
+        }
+    }
+
+
+def classify_response(response: httpx2.Response) -> PushResult:
+    if response.is_success:
+        return PushResult(PushOutcome.ACCEPTED)
+    try:
+        error = ErrorBody.model_validate_json(response.content).error
+    except ValidationError:
+        # A gateway's error page says nothing about this push.
+        return PushResult(PushOutcome.DEFERRED, f"HTTP {response.status_code}", get_retry_after(response))
+    reason = next((detail.error_code for detail in error.details if detail.error_code), error.status)
+    invalid_fields = {violation.field for detail in error.details for violation in detail.field_violations}
+    if reason == "UNREGISTERED" or "message.token" in invalid_fields:
+        return PushResult(PushOutcome.UNREGISTERED, reason)
+    if response.is_server_error or response.status_code in (
+        HTTPStatus.UNAUTHORIZED,
+        HTTPStatus.TOO_MANY_REQUESTS,
+    ):
+        return PushResult(PushOutcome.DEFERRED, reason, get_retry_after(response))
+    return PushResult(PushOutcome.REFUSED, reason)
+
+
+def get_retry_after(response: httpx2.Response) -> timedelta:
+    header = response.headers.get("retry-after", "")
+    default_seconds = QUOTA_RETRY_SECONDS if response.status_code == HTTPStatus.TOO_MANY_REQUESTS else 0
+    return timedelta(seconds=int(header) if header.isdecimal() else default_seconds)
