@@ -9,6 +9,14 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "authorization_codes",
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("authorization_codes_pkey")),
+    )
+    op.create_table(
         "markets",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -20,6 +28,20 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), server_default="0", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("markets_pkey")),
     )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("client_hash", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("wrong_try_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("is_used", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("sign_in_codes_pkey")),
+    )
+    op.create_index(op.f("sign_in_codes_client_hash_index"), "sign_in_codes", ["client_hash"], unique=False)
+    op.create_index(op.f("sign_in_codes_user_id_index"), "sign_in_codes", ["user_id"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Text(), nullable=False),
@@ -101,11 +123,17 @@ def upgrade() -> None:
         sa.Column("product_id", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("is_test", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("verified_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("period_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_replaced", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("refresh_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("subscriptions_user_id_fkey"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("store", "purchase_id", name=op.f("subscriptions_pkey")),
     )
+    op.create_index(op.f("subscriptions_refresh_at_index"), "subscriptions", ["refresh_at"], unique=False)
     op.create_index(op.f("subscriptions_user_id_index"), "subscriptions", ["user_id"], unique=False)
     op.create_table(
         "alerts",
@@ -318,10 +346,15 @@ def downgrade() -> None:
     op.drop_index(op.f("alerts_user_id_created_at_id_index"), table_name="alerts")
     op.drop_table("alerts")
     op.drop_index(op.f("subscriptions_user_id_index"), table_name="subscriptions")
+    op.drop_index(op.f("subscriptions_refresh_at_index"), table_name="subscriptions")
     op.drop_table("subscriptions")
     op.drop_index(op.f("sessions_user_id_index"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_table("assets")
     op.drop_table("analysis_runs")
     op.drop_table("users")
+    op.drop_index(op.f("sign_in_codes_user_id_index"), table_name="sign_in_codes")
+    op.drop_index(op.f("sign_in_codes_client_hash_index"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
     op.drop_table("markets")
+    op.drop_table("authorization_codes")
