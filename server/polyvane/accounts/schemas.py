@@ -1,7 +1,7 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import AwareDatetime, Field, field_validator
 
 from polyvane.api.schemas import ApiSchema
 from polyvane.billing.entitlement import Tier
@@ -32,3 +32,11 @@ class AccountUpdate(ApiSchema):
     disclaimer_accepted_at: AwareDatetime | None = None
     push_enabled: bool | None = None
     digest_enabled: bool | None = None
+
+    @field_validator("disclaimer_accepted_at")
+    @classmethod
+    def require_plausible_year(cls, accepted_at: datetime | None) -> datetime | None:
+        # Near the years 1 and 9999, a UTC offset moves the value outside the range of `datetime`.
+        if accepted_at and not 1970 <= accepted_at.year <= 9000:
+            raise ValueError("the year must be from 1970 to 9000")
+        return accepted_at and accepted_at.astimezone(UTC)

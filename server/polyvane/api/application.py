@@ -1,7 +1,7 @@
 """Assembles the HTTP API from its routers and the services that an entry point passes in."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from http import HTTPStatus
 from importlib.metadata import version
 
@@ -18,7 +18,9 @@ from polyvane.api.response_cache import ResponseCache
 from polyvane.assets.router import router as assets_router
 from polyvane.auth.dependencies import get_viewer
 from polyvane.auth.router import router as auth_router
+from polyvane.auth.services import SignInServices
 from polyvane.billing.router import router as billing_router
+from polyvane.billing.stores import Stores
 from polyvane.clock import Clock
 from polyvane.legal.router import router as legal_router
 from polyvane.markets.router import router as markets_router
@@ -32,9 +34,13 @@ from polyvane.watchlist.router import router as watchlist_router
 class ApiServices:
     engine: AsyncEngine
     clock: Clock
-    token_key: str
+    token_key: str = field(repr=False)
     # The configured order, which is the order of an asset's opinions.
     model_names: Sequence[str]
+    sign_in: SignInServices
+    stores: Stores
+    # The email address that the Terms and Privacy pages give.
+    contact_address: str
 
 
 def create_app(services: ApiServices) -> FastAPI:
@@ -52,6 +58,9 @@ def create_app(services: ApiServices) -> FastAPI:
     app.state.clock = services.clock
     app.state.token_key = services.token_key
     app.state.model_names = services.model_names
+    app.state.sign_in = services.sign_in
+    app.state.stores = services.stores
+    app.state.contact_address = services.contact_address
     app.state.response_cache = ResponseCache()
     app.state.search_catalog = SearchCatalog()
 

@@ -13,6 +13,10 @@ from polyvane.billing.entitlement import Tier
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
+def build_invalid_token_error() -> ApiError:
+    return ApiError(HTTPStatus.UNAUTHORIZED, "invalid_token", "The token is invalid, expired or revoked.")
+
+
 async def get_viewer(request: Request, credentials: BearerCredentials) -> Member | None:
     """Return None for a guest. An invalid token is refused, on public routes too."""
     if credentials is None:
@@ -21,7 +25,7 @@ async def get_viewer(request: Request, credentials: BearerCredentials) -> Member
     async with state.autocommit_engine.connect() as connection:
         member = await find_member(connection, credentials.credentials, state.token_key, state.clock())
     if member is None:
-        raise ApiError(HTTPStatus.UNAUTHORIZED, "invalid_token", "The token is invalid, expired or revoked.")
+        raise build_invalid_token_error()
     return member
 
 

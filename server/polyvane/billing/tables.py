@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, false, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from polyvane.database import Base
@@ -25,3 +25,12 @@ class Subscription(Base):
     # The end of access: the paid period or its grace period, cut short by a refund.
     expires_at: Mapped[datetime]
     will_renew: Mapped[bool]
+    # A sandbox or licence-tester purchase, which grants access and was never paid.
+    is_test: Mapped[bool] = mapped_column(server_default=false())
+    # These two order a store's statements, so that a replayed one changes nothing.
+    verified_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    period_started_at: Mapped[datetime | None]
+    # A plan change on Google Play issues a new token, and the old one never grants access again.
+    is_replaced: Mapped[bool] = mapped_column(server_default=false())
+    # When the worker next reads the subscription from Google Play.
+    refresh_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -1,0 +1,65 @@
+"""`polyvane serve`: the API with its production services."""
+
+import asyncio
+from contextlib import AsyncExitStack
+from typing import Annotated
+
+import structlog
+import typer
+import uvicorn
+
+from polyvane.api.application import ApiServices, create_app
+from polyvane.api.settings import ApiSettings
+from polyvane.auth.services import SignInServices
+from polyvane.auth.smtp_mailer import SmtpMailer
+from polyvane.billing.stores import open_stores
+from polyvane.clock import get_utc_now
+from polyvane.configuration.file import Configuration, load_configuration
+from polyvane.database import create_database_engine
+from polyvane.logs import configure_logging
+from polyvane.markets.registry import store_markets
+from polyvane.migrations.runner import require_current_schema
+from polyvane.settings import load_settings
+
+logger = structlog.get_logger(__name__)
+
+
+def serve(
+    port: Annotated[int, typer.Option(min=1, max=65535, help="The TCP port to listen on.")] = 8000,
+    host: Annotated[str, typer.Option(help="The address to listen on.")] = "127.0.0.1",
+) -> None:
+    """Serve the API."""
+    configure_logging()
+    settings = load_settings(ApiSettings)
+    configuration = load_configuration(settings.configuration_path)
+    asyncio.run(serve_api(settings, configuration, host, port))
+
+
+async def serve_api(settings: ApiSettings, configuration: Configuration, host: str, port: int) -> None:
+    async with AsyncExitStack() as stack:
+        engine = create_database_engine(settings.database_url)
+        stack.push_async_callback(engine.dispose)
+        await require_current_schema(engine)
+        async with engine.begin() as connection:
+            await store_markets(connection, configuration.markets)
+
+        services = ApiServices(
+            engine=engine,
+            clock=get_utc_now,
+            token_key=settings.token_key,
+            model_names=[model.name for model in configuration.models],
+            sign_in=SignInServices(
+                mailer=SmtpMailer(settings.smtp_url, settings.mail_from.email),
+                email_hash_key=settings.email_hash_key,
+                public_url=str(settings.public_url),
+            ),
+            stores=await stack.enter_async_context(open_stores(configuration.billing, get_utc_now)),
+            contact_address=settings.mail_from.email,
+        )
+        # An access log would hold client addresses. uvicorn takes a client's address from X-Forwarded-For
+        # when the peer is listed in FORWARDED_ALLOW_IPS.
+        server_config = uvicorn.Config(
+            create_app(services), host=host, port=port, access_log=False, log_config=None
+        )
+        logger.info("api_starting", host=host, port=port)
+        await uvicorn.Server(server_config).serve()
