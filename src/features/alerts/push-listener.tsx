@@ -1,0 +1,48 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useSession } from '@/features/auth/session-context';
+import { useServices } from '@/services/context';
+import type { PushData } from '@/services/push';
+
+import { useMarkRead } from './use-alerts';
+import { useDeviceRegistration } from './use-device-registration';
+import { useOpenAlertSubject } from './use-open-alert-subject';
+
+/** One run can send a push for each watched asset, and one refresh serves them all. */
+const REFRESH_DEBOUNCE_MS = 300;
+
+/** Registers the device and handles pushes. Mount it only once the disclaimer is accepted, since it navigates. */
+export function PushListener() {
+  const { push } = useServices();
+  const queryClient = useQueryClient();
+  const { userId } = useSession();
+  const markRead = useMarkRead();
+  const openAlertSubject = useOpenAlertSubject();
+  useDeviceRegistration();
+
+  const openPush = useEffectEvent((data: PushData) => {
+    // A push follows a new run, so even recently loaded data is out of date.
+    void queryClient.invalidateQueries();
+    if (userId !== null) markRead({ alertId: data.alertId });
+    // An open sheet or detail screen would cover Home.
+    if (router.canDismiss()) router.dismissAll();
+    openAlertSubject(data);
+  });
+  useEffect(() => push.onOpen((data) => openPush(data)), [push]);
+
+  useEffect(() => {
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = push.onReceive(() => {
+      clearTimeout(timeout);
+      timeout = setTimeout(() => queryClient.invalidateQueries(), REFRESH_DEBOUNCE_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timeout);
+    };
+  }, [push, queryClient]);
+
+  return null;
+}
