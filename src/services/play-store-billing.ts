@@ -61,7 +61,7 @@ export function createPlayStoreBilling(playBilling: PlayStoreModule): Billing {
   async function queryBasePlans(productIds: string[]): Promise<PlayStoreOffer[]> {
     const { responseCode, offers } = await playBilling.queryOffers(productIds);
     assertOk(responseCode);
-    return offers.filter((offer) => offer.offerId === null);
+    return offers.filter((offer) => offer.isBasePlan);
   }
 
   /** Opens the payment sheet and resolves with the next result that Play reports. */

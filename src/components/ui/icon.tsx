@@ -18,6 +18,7 @@ const SYMBOLS = {
   clock: ['clock', 'schedule'],
   close: ['xmark', 'close'],
   columns: ['rectangle.split.3x1', 'view_week'],
+  document: ['doc.text', 'description'],
   dragHandle: ['line.3.horizontal', 'drag_indicator'],
   externalLink: ['arrow.up.right.square', 'open_in_new'],
   eyeOff: ['eye.slash', 'visibility_off'],

@@ -26,7 +26,7 @@ export interface PurchaseContext {
   billing: Billing;
   apiClient: AxiosInstance;
   /** Receives each account that the server returns. */
-  storeAccount: (account: AccountResponse) => void;
+  storeAccount: (account: AccountResponse) => Promise<void>;
 }
 
 function getSubmissionFailure(error: unknown): SubmissionOutcome {
@@ -46,7 +46,7 @@ async function submitTransaction(
   const submission: PurchaseSubmission = { store: transaction.store, receipt: transaction.receipt };
   try {
     const { data: account } = await apiClient.post<AccountResponse>('/billing/purchases', submission);
-    storeAccount(account);
+    await storeAccount(account);
     // The store keeps reporting a transaction that failed to finish, so the next sync finishes it.
     await billing.finishTransaction(transaction).catch(() => {});
     return account.tier === 'subscriber' ? 'subscribed' : 'inactive';
@@ -72,7 +72,7 @@ export async function purchasePlan(context: PurchaseContext, planId: string): Pr
   // The cached account is not enough: nobody should pay while the server is down or on a second phone.
   const response = await apiClient.get<AccountResponse>('/account').catch(() => null);
   if (!response) return 'serverUnreachable';
-  storeAccount(response.data);
+  await storeAccount(response.data);
   if (response.data.tier === 'subscriber') return 'subscribed';
 
   try {

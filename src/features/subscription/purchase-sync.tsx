@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useSession } from '@/features/auth/session-context';
@@ -6,18 +6,24 @@ import { useSession } from '@/features/auth/session-context';
 import { submitTransactions } from './purchase-flow';
 import { usePurchaseContext } from './use-purchase-context';
 
-export const PURCHASE_SYNC_QUERY_KEY = ['purchaseSync'] as const;
+const PURCHASE_SYNC_QUERY_KEY = ['purchaseSync'] as const;
+
+/** Uses a reset, because a refetch would join a first run that read the store before the change. */
+export function restartPurchaseSync(queryClient: QueryClient): void {
+  void queryClient.resetQueries({ queryKey: PURCHASE_SYNC_QUERY_KEY });
+}
 
 /**
  * Sends the store's transactions to the server for the signed-in account. As a query, it runs at launch, at
- * sign-in and on return to the app, and repeats while it fails. The store is the durable queue.
+ * sign-in, on reconnect and on foreground, and repeats while it fails. The store is the durable queue.
  */
 export function PurchaseSync(): null {
   const context = usePurchaseContext();
   const { billing } = context;
-  const isSignedIn = useSession().userId !== null;
+  const queryClient = useQueryClient();
+  const { userId } = useSession();
 
-  const { refetch } = useQuery({
+  useQuery({
     queryKey: PURCHASE_SYNC_QUERY_KEY,
     queryFn: async () => {
       const transactions = await billing.getEntitlement();
@@ -27,12 +33,15 @@ export function PurchaseSync(): null {
       }
       return outcome;
     },
-    enabled: isSignedIn,
+    enabled: userId !== null,
+    // The user may have just subscribed or cancelled in the store's own app.
+    staleTime: 0,
   });
 
-  useEffect(() => {
-    if (isSignedIn) return billing.onTransactionUpdate(() => void refetch());
-  }, [billing, isSignedIn, refetch]);
+  useEffect(
+    () => billing.onTransactionUpdate(() => restartPurchaseSync(queryClient)),
+    [billing, queryClient],
+  );
 
   return null;
 }

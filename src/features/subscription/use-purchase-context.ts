@@ -13,9 +13,9 @@ export function usePurchaseContext(): PurchaseContext {
   return {
     billing,
     apiClient,
-    storeAccount(account) {
+    async storeAccount(account) {
       // An account request that started earlier would overwrite the new tier with the old one.
-      void queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY }, { revert: false });
+      await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
       queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
     },
   };
