@@ -1,7 +1,8 @@
 import datetime
 from enum import StrEnum
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Identity, UniqueConstraint, false, func
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from polyvane.database import Base
@@ -24,7 +25,13 @@ class AnalysisRun(Base):
     market_id: Mapped[str] = mapped_column(ForeignKey("markets.id"))
     date: Mapped[datetime.date]
     state: Mapped[RunState]
+    # Both change when an attempt starts, so an attempt that crashes counts too.
     attempt_count: Mapped[int] = mapped_column(server_default="0")
+    attempted_at: Mapped[datetime.datetime] = mapped_column(server_default=func.now())
+    # False while a selected asset lacks its candle or its two opinions.
+    is_complete: Mapped[bool] = mapped_column(server_default=false())
+    # The number of selected assets that got no model call in the last attempt, by `SkipReason`.
+    skipped_asset_counts: Mapped[dict[str, int]] = mapped_column(JSONB, server_default="{}")
     started_at: Mapped[datetime.datetime]
     finished_at: Mapped[datetime.datetime | None]
 
