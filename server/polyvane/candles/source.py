@@ -2,7 +2,7 @@
 
 import datetime
 from dataclasses import dataclass
-from typing import NamedTuple, Protocol
+from typing import NamedTuple, Protocol, runtime_checkable
 
 from polyvane.errors import PolyvaneError
 
@@ -36,6 +36,10 @@ class CandleSourceError(PolyvaneError):
     """A source could not deliver a listing or an asset's candles."""
 
 
+class SourceUnavailableError(CandleSourceError):
+    """The failure affects every asset, so the market's import stops without further requests."""
+
+
 class CandleSource(Protocol):
     async def list_assets(self) -> list[ListedAsset]:
         """Return every asset that the market lists now."""
@@ -48,3 +52,11 @@ class CandleSource(Protocol):
         The result covers the last `candle_count` trading days, as far as the asset has them. A source
         that gets older candles at no cost may return up to `CANDLE_WINDOW_SIZE`.
         """
+
+
+@runtime_checkable
+class SkippedRowReporter(Protocol):
+    """A candle source whose data can contain invalid rows."""
+
+    def pop_skipped_rows(self, symbol: str) -> list[str]:
+        """Return the location and the reason of each row that the last fetch of `symbol` skipped."""
