@@ -17,6 +17,7 @@ from polyvane.api.health import router as health_router
 from polyvane.api.response_cache import ResponseCache
 from polyvane.assets.router import router as assets_router
 from polyvane.auth.dependencies import get_viewer
+from polyvane.auth.page_router import router as sign_in_page_router
 from polyvane.auth.router import router as auth_router
 from polyvane.auth.services import SignInServices
 from polyvane.billing.router import router as billing_router
@@ -81,6 +82,6 @@ def create_app(services: ApiServices) -> FastAPI:
         app.include_router(
             router, dependencies=[Depends(get_viewer)], responses=describe_errors(HTTPStatus.UNAUTHORIZED)
         )
-    for router in (auth_router, billing_router, legal_router):
+    for router in (auth_router, sign_in_page_router, billing_router, legal_router):
         app.include_router(router)
     return app

@@ -1,7 +1,9 @@
 """The six-digit code: mailing it and checking it."""
 
 import hmac
+import re
 import secrets
+import unicodedata
 from datetime import datetime, timedelta
 from enum import Enum, auto
 
@@ -24,6 +26,13 @@ class CodeCheck(Enum):
     WRONG = auto()
     EXPIRED = auto()
     TOO_MANY_TRIES = auto()
+
+
+def parse_code(text: str) -> str | None:
+    """Return the digits of a typed or pasted code, or None unless there are CODE_LENGTH of them."""
+    # NFKC turns the full-width digits of East Asian keyboards into ASCII.
+    digits = re.sub(r"[^0-9]", "", unicodedata.normalize("NFKC", text))
+    return digits if len(digits) == CODE_LENGTH else None
 
 
 async def send_code(

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -40,6 +40,10 @@ async def create_session(connection: AsyncConnection, user_id: str, token_key: s
     )
     claims = {"sub": user_id, "jti": str(session_id), "exp": expires_at}
     return jwt.encode(claims, token_key, TOKEN_ALGORITHM)
+
+
+async def delete_session(connection: AsyncConnection, session_id: UUID) -> None:
+    await connection.execute(delete(UserSession).where(UserSession.id == session_id))
 
 
 async def find_member(
