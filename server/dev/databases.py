@@ -11,7 +11,7 @@ from sqlalchemy import make_url
 
 from polyvane.migrations.runner import migrate_database
 
-DEFAULT_DATABASE_URL = "postgresql://localhost/polyvane_dev"
+DEFAULT_DATABASE_URL = "postgresql:///polyvane_dev"
 
 
 def get_database_url() -> str:

@@ -2,13 +2,16 @@
 
 from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, StringConstraints
+from pydantic import BaseModel, BeforeValidator, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
 # PostgreSQL cannot store or compare text that contains NUL.
 WITHOUT_NUL_PATTERN = r"^[^\x00]*$"
 
 Identifier = Annotated[str, StringConstraints(min_length=1, max_length=100, pattern=WITHOUT_NUL_PATTERN)]
+
+# A numeric primary key, which JSON carries as text.
+RowId = Annotated[str, BeforeValidator(str)]
 
 
 class ApiSchema(BaseModel):

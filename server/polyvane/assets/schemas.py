@@ -4,7 +4,7 @@ from typing import Literal
 from pydantic import Field, computed_field
 
 from polyvane.analysis.zones import Level, get_level
-from polyvane.api.schemas import ApiSchema
+from polyvane.api.schemas import ApiSchema, RowId
 from polyvane.assets.titles import get_asset_title
 from polyvane.opinions.tables import OpinionStatus
 from polyvane.ratings import Direction, Rating, get_rating
@@ -87,7 +87,7 @@ class Agreement(ApiSchema):
 
 class AnalysisResponse(IndexValues):
     asset_id: str
-    run_id: str
+    run_id: RowId
     models_ok: int
     analysed_at: datetime.datetime
     agreement: Agreement | None = Field(description="Null when no direction has a majority.")
@@ -97,9 +97,9 @@ class AnalysisResponse(IndexValues):
 class OpinionResponse(ApiSchema):
     """A failed opinion has no rating. A failed or locked one has no `confidence` or `rationale` key."""
 
-    id: str
+    id: RowId
     asset_id: str
-    run_id: str
+    run_id: RowId
     model_name: str
     status: OpinionStatus
     rating: Rating | None
