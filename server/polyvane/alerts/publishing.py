@@ -49,9 +49,10 @@ async def create_run_alerts(
     call until the commit.
     """
     await lock_watchlists_for_publishing(connection)
-    await create_direction_alerts(connection, run_id, asset_ids, now)
+    # The digest gets the lower id, so that the inbox lists the direction changes above it.
     if include_digest:
         await create_digest_alerts(connection, run_id, now)
+    await create_direction_alerts(connection, run_id, asset_ids, now)
 
 
 async def create_direction_alerts(

@@ -57,7 +57,7 @@ async def load_alert_page(
 def build_alert_response(row: Row[*tuple[Any, ...]]) -> AlertResponse:
     values = row._asdict()
     asset = NamedAsset.model_validate(values | {"id": row.asset_id}) if row.asset_id else None
-    return AlertResponse.model_validate(values | {"id": str(row.id), "asset": asset})
+    return AlertResponse.model_validate(values | {"asset": asset})
 
 
 async def mark_alert_read(connection: AsyncConnection, user_id: str, alert_id: int) -> bool:

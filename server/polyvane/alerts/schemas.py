@@ -3,13 +3,13 @@ import datetime
 from pydantic import Field
 
 from polyvane.alerts.tables import AlertKind
-from polyvane.api.schemas import ApiSchema
+from polyvane.api.schemas import ApiSchema, RowId
 from polyvane.assets.schemas import NamedAsset
 from polyvane.ratings import Rating
 
 
 class AlertResponse(ApiSchema):
-    id: str
+    id: RowId
     kind: AlertKind
     market_id: str
     market_name: str

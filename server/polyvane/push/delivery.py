@@ -12,6 +12,7 @@ from polyvane.clock import Clock
 from polyvane.push.devices import delete_unregistered_device
 from polyvane.push.outbox import (
     CLAIM_DURATION,
+    PUSH_LIFETIME,
     ClaimedPush,
     claim_due_pushes,
     delete_pushes,
@@ -93,7 +94,7 @@ def calculate_retry_delay(attempt_count: int, retry_after: timedelta) -> timedel
     """Return an exponential backoff of up to `MAX_RETRY_DELAY`, or `retry_after` if that is longer."""
     multiplier = min(2 ** (attempt_count - 1), MAX_RETRY_DELAY // FIRST_RETRY_DELAY)
     delay: timedelta = FIRST_RETRY_DELAY * multiplier
-    return max(delay, retry_after)
+    return min(max(delay, retry_after), PUSH_LIFETIME)
 
 
 async def settle_attempts(connection: AsyncConnection, attempts: Sequence[Attempt], now: datetime) -> None:

@@ -1,7 +1,7 @@
 """What a push says."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 
 from polyvane.ratings import RATING_LABELS, Rating
 
@@ -29,6 +29,6 @@ def format_direction_change(
     )
 
 
-def format_results_ready(market_name: str) -> tuple[str, str]:
+def format_results_ready(market_name: str, trading_date: date) -> tuple[str, str]:
     """Return the title and body of a `results_ready` push."""
-    return f"{market_name} results are ready", "See how the models read the latest close."
+    return market_name, f"Results are ready · Analysis for {trading_date:%b} {trading_date.day}"

@@ -39,6 +39,7 @@ SELECT_PUSH_CONTENT = (
         AlertRecord.from_rating,
         AlertRecord.to_rating,
         AnalysisRun.market_id,
+        AnalysisRun.date,
         Market.name.label("market_name"),
         Asset.ticker,
         Asset.name_local,
@@ -109,7 +110,7 @@ async def claim_due_pushes(
 
 def build_message(row: Row[*tuple[Any, ...]]) -> PushMessage:
     if row.kind is AlertKind.RESULTS_READY:
-        title, body = format_results_ready(row.market_name)
+        title, body = format_results_ready(row.market_name, row.date)
     else:
         asset_title = get_asset_title(row.ticker, row.name_local)
         title, body = format_direction_change(

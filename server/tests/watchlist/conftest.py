@@ -1,0 +1,3 @@
+from tests.alerts.fixtures import asset_id, scenario
+
+__all__ = ["asset_id", "scenario"]
