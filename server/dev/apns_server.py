@@ -81,8 +81,7 @@ class ApnsServer:
             try:
                 decoded = jwt.decode_complete(
                     token,
-                    self.signing_key.public_key(),
-                    ["ES256"],
+                    jwt.Key.load(self.signing_key.public_key(), "ES256"),
                     issuer=TEAM_ID,
                     options={"require": ["iat"], "verify_iat": False},
                 )

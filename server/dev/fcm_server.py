@@ -90,8 +90,7 @@ class FcmServer:
         try:
             claims = jwt.decode(
                 assertion,
-                self.signing_key.public_key(),
-                ["RS256"],
+                jwt.Key.load(self.signing_key.public_key(), "RS256"),
                 issuer=CLIENT_EMAIL,
                 audience=audience,
                 options={"require": ["iat", "exp", "scope"], "verify_iat": False, "verify_exp": False},

@@ -7,7 +7,6 @@ from urllib.parse import quote
 
 import httpx2
 import jwt
-from cryptography.hazmat.primitives.asymmetric.ec import SECP256R1, EllipticCurvePrivateKey
 from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import BaseModel, ValidationError
 
@@ -53,7 +52,7 @@ class ApnsSender:
         self.signed_at = self.clock()
         claims = {"iss": self.configuration.team_id, "iat": self.signed_at}
         headers = {"kid": self.configuration.key_id}
-        self.provider_token = jwt.encode(claims, self.signing_key, "ES256", headers)
+        self.provider_token = jwt.encode(claims, self.signing_key, headers=headers)
 
     async def post_message(self, message: PushMessage) -> PushResult:
         headers = {
@@ -91,11 +90,10 @@ def classify_response(response: httpx2.Response) -> PushResult:
     return PushResult(PushOutcome.REFUSED, error.reason)
 
 
-def load_signing_key(path: Path) -> EllipticCurvePrivateKey:
+def load_signing_key(path: Path) -> jwt.Key:
     try:
-        key = load_pem_private_key(path.read_bytes(), password=None)
-    except (OSError, ValueError, TypeError) as error:
-        raise PolyvaneError(f"Cannot read push.apns.private_key_path={path}: {error}") from None
-    if not isinstance(key, EllipticCurvePrivateKey) or not isinstance(key.curve, SECP256R1):
-        raise PolyvaneError(f"push.apns.private_key_path={path} is not a P-256 key; use Apple's .p8 file")
-    return key
+        return jwt.Key.load(load_pem_private_key(path.read_bytes(), password=None), "ES256")
+    except (OSError, ValueError, TypeError, jwt.InvalidKeyError) as error:
+        raise PolyvaneError(
+            f"push.apns.private_key_path: Cannot read {path} as a P-256 private key (.p8): {error}"
+        ) from None

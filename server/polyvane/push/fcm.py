@@ -9,7 +9,8 @@ from pydantic import BaseModel, Field, JsonValue, ValidationError
 
 from polyvane.clock import Clock
 from polyvane.configuration.push import FcmConfiguration
-from polyvane.google_auth import AccessTokenProvider, load_service_account
+from polyvane.errors import PolyvaneError
+from polyvane.google_oauth import GoogleApiClient, GoogleAuthError, load_service_account
 from polyvane.push.messages import PushMessage
 from polyvane.push.sender import PushOutcome, PushResult
 
@@ -17,6 +18,7 @@ MESSAGING_SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
 # The notification channel that the app creates.
 ANDROID_CHANNEL_ID = "alerts"
 QUOTA_RETRY_SECONDS = 60
+TEMPORARY_CLIENT_ERRORS = {HTTPStatus.UNAUTHORIZED, HTTPStatus.TOO_MANY_REQUESTS}
 
 
 class FieldViolation(BaseModel):
@@ -41,31 +43,21 @@ class ErrorBody(BaseModel):
 
 class FcmSender:
     def __init__(self, client: httpx2.AsyncClient, configuration: FcmConfiguration, clock: Clock) -> None:
-        account = load_service_account(configuration.service_account_path, "push.fcm.service_account_path")
-        self.client = client
-        self.clock = clock
+        try:
+            account = load_service_account(configuration.service_account_path)
+        except PolyvaneError as error:
+            raise PolyvaneError(f"push.fcm.service_account_path: {error}") from None
+        self.api_client = GoogleApiClient(client, account, MESSAGING_SCOPE, clock)
         self.send_path = f"/v1/projects/{account.project_id}/messages:send"
-        self.access_tokens = AccessTokenProvider(client, account, MESSAGING_SCOPE, clock)
+        self.clock = clock
 
     async def send(self, message: PushMessage) -> PushResult:
+        payload = build_payload(message, self.clock())
         try:
-            response = await self.post_message(message)
-            if response.status_code == HTTPStatus.UNAUTHORIZED:
-                response = await self.post_message(message)
-        except httpx2.HTTPStatusError as error:
-            return PushResult(PushOutcome.DEFERRED, f"token endpoint: HTTP {error.response.status_code}")
+            response = await self.api_client.send_request("POST", self.send_path, json=payload)
+        except GoogleAuthError as error:
+            return PushResult(PushOutcome.DEFERRED, str(error))
         return classify_response(response)
-
-    async def post_message(self, message: PushMessage) -> httpx2.Response:
-        access_token = await self.access_tokens.get_token()
-        response = await self.client.post(
-            self.send_path,
-            headers={"authorization": f"Bearer {access_token}"},
-            json=build_payload(message, self.clock()),
-        )
-        if response.status_code == HTTPStatus.UNAUTHORIZED:
-            self.access_tokens.discard_token(access_token)
-        return response
 
 
 def build_payload(message: PushMessage, now: datetime) -> JsonValue:
@@ -98,10 +90,7 @@ def classify_response(response: httpx2.Response) -> PushResult:
     invalid_fields = {violation.field for detail in error.details for violation in detail.field_violations}
     if reason == "UNREGISTERED" or "message.token" in invalid_fields:
         return PushResult(PushOutcome.UNREGISTERED, reason)
-    if response.is_server_error or response.status_code in (
-        HTTPStatus.UNAUTHORIZED,
-        HTTPStatus.TOO_MANY_REQUESTS,
-    ):
+    if response.is_server_error or response.status_code in TEMPORARY_CLIENT_ERRORS:
         return PushResult(PushOutcome.DEFERRED, reason, get_retry_after(response))
     return PushResult(PushOutcome.REFUSED, reason)
 

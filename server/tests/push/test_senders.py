@@ -56,7 +56,7 @@ async def test_rsa_key_is_no_apns_key(configuration, clock):
     account = json.loads(configuration.fcm.service_account_path.read_text())
     configuration.apns.private_key_path.write_text(account["private_key"])
 
-    assert "is not a P-256 key" in await get_startup_error(configuration, clock)
+    assert "as a P-256 private key" in await get_startup_error(configuration, clock)
 
 
 async def test_missing_service_account_names_its_setting(configuration, clock):
