@@ -5,7 +5,7 @@ from collections.abc import Mapping, Sequence
 
 from pydantic_core import to_json
 from sqlalchemy import JSON, Text, cast, column, delete, func, literal, select, true, update
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg, insert
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from polyvane.assets.tables import Asset
@@ -53,7 +53,7 @@ async def update_derived_columns(connection: AsyncConnection, asset_ids: Sequenc
         select(
             Asset.id,
             func.max(candles.c.date).label("last_date"),
-            array_agg(aggregate_order_by(candles.c.close, candles.c.date.desc())).label("closes"),
+            func.array_agg(candles.c.close).aggregate_order_by(candles.c.date.desc()).label("closes"),
             func.avg(candles.c.close * candles.c.volume).label("traded_value"),
         )
         .join(candles, true())

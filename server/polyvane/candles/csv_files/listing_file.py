@@ -13,6 +13,7 @@ TEST_ISSUE_COLUMN_NAMES = ("testissue",)
 
 NASDAQ_FOOTER_PREFIX = "File Creation Time"
 COMMON_STOCK_SUFFIX_PATTERN = re.compile(r"( -)? Common Stock$")
+HANGUL_PATTERN = re.compile("[가-힣]")
 TICKER_PATTERN = re.compile(r".{1,40}")
 
 
@@ -40,6 +41,6 @@ def parse_listing_file(text: str, location: str) -> list[ListedAsset]:
         if not TICKER_PATTERN.fullmatch(ticker):
             raise CandleSourceError(f"{table.describe_row(row)}: the ticker must have 1 to 40 characters")
         name = COMMON_STOCK_SUFFIX_PATTERN.sub("", row.get_cell(name_index))
-        name_local = row.get_cell(local_name_index) or None
+        name_local = row.get_cell(local_name_index) or (name if HANGUL_PATTERN.search(name) else None)
         assets.setdefault(ticker, ListedAsset(ticker, ticker, name or name_local or ticker, name_local))
     return list(assets.values())

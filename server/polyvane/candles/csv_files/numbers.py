@@ -35,7 +35,7 @@ def parse_number(text: str, decimal_separator: str) -> float:
             pass
     match = match_number(text, decimal_separator)
     if not match:
-        raise ValueError(f"{text[:40]!r} is not a number")
+        raise ValueError(f"{text[:40]!r} is not a number" if text else "a price or the volume is empty")
     digits = match["digits"].replace(GROUP_SEPARATORS[decimal_separator], "").replace(decimal_separator, ".")
     return float(Decimal(digits).scaleb(SUFFIX_EXPONENTS[match["suffix"]]))
 
