@@ -11,6 +11,10 @@ from polyvane.candles.source import Candle, ListedAsset
 FIRST_DATE = date(2025, 1, 1)
 
 
+def is_trading_date(asset: DemoAsset, candle_date: date) -> bool:
+    return asset.listing.coin is not None or candle_date.weekday() < SATURDAY
+
+
 def round_to_tick(price: float, currency: str) -> float:
     if currency == "USD":
         return round(price, 2)
@@ -29,7 +33,7 @@ def generate_candles(asset: DemoAsset, market_id: str, currency: str, through_da
     candles = []
     for day_index in range((through_date - FIRST_DATE).days + 1):
         candle_date = FIRST_DATE + timedelta(days=day_index)
-        if not asset.listing.coin and candle_date.weekday() >= SATURDAY:
+        if not is_trading_date(asset, candle_date):
             continue
         trend = 0.85 * trend + walk_random.gauss(0, volatility / 6)
         log_return = trend - 0.03 * log_offset + walk_random.gauss(0, volatility)
@@ -61,3 +65,9 @@ class DemoCandleSource:
             listing_date = self._today - timedelta(days=asset.listed_day_count)
             candles = [candle for candle in candles if candle.date >= listing_date]
         return candles[-candle_count:]
+
+    def get_next_trading_date(self, previous_date: date) -> date:
+        next_date = previous_date + timedelta(days=1)
+        while not any(is_trading_date(asset, next_date) for asset in self._assets.values()):
+            next_date += timedelta(days=1)
+        return next_date
