@@ -18,7 +18,7 @@ export function createDefaultResponses() {
     'POST /auth/callback': ({ body }) =>
       body.code === AUTHORIZATION_CODE
         ? { body: { token: buildToken() } }
-        : { status: 400, body: { code: 'invalid_grant', detail: 'The code is unknown or has expired.' } },
+        : { status: 401, body: { code: 'invalid_code', detail: 'The code is unknown or has expired.' } },
     'POST /auth/signout': { status: 204 },
   };
 }

@@ -56,6 +56,8 @@ async function launchApp(routes: Routes, initialUrl: string, services: Services)
   // Reanimated needs its first frame. renderRouter's fake timers would then expire findBy* before a response.
   act(() => jest.runOnlyPendingTimers());
   jest.useRealTimers();
+  // Lets the effects that await a service, such as the push token, settle inside act().
+  await act(async () => {});
 
   return {
     getPathname: view.getPathname,

@@ -18,6 +18,11 @@ jest.mock('expo-web-browser', () => ({
   openBrowserAsync: jest.fn(),
   maybeCompleteAuthSession: () => ({ type: 'failed' }),
 }));
+// Without an app manifest, createURL cannot find the scheme.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `polyvane://${path}`,
+}));
 // The preset's mock of the native module returns empty values.
 jest.mock('expo-crypto', () => {
   const { createHash, randomFillSync, randomUUID } = jest.requireActual('node:crypto');
