@@ -112,7 +112,8 @@ class GoogleApiClient:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        form = {"grant_type": GRANT_TYPE, "assertion": jwt.encode(claims, account.private_key, "RS256")}
+        assertion = jwt.encode(claims, jwt.Key.load(account.private_key, "RS256"))
+        form = {"grant_type": GRANT_TYPE, "assertion": assertion}
         try:
             response = await self._http_client.post(token_uri, data=form)
             return AccessTokenResponse.model_validate_json(response.raise_for_status().content)

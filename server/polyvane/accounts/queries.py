@@ -37,6 +37,10 @@ async def update_user(connection: AsyncConnection, user_id: str, account_update:
         await connection.execute(update(User).where(User.id == user_id).values(values))
 
 
-async def delete_user(connection: AsyncConnection, user_id: str) -> None:
-    """Foreign keys delete the sessions, devices, watch items and alerts, and release the subscriptions."""
-    await connection.execute(delete(User).where(User.id == user_id))
+async def delete_user(connection: AsyncConnection, user_id: str) -> bool:
+    """Return whether the user existed.
+
+    Foreign keys delete the sessions, devices, watch items and alerts, and release the subscriptions.
+    """
+    result = await connection.execute(delete(User).where(User.id == user_id))
+    return result.rowcount > 0

@@ -51,8 +51,7 @@ def create_app(services: ApiServices) -> FastAPI:
         responses=describe_errors(HTTPStatus.UNPROCESSABLE_ENTITY, HTTPStatus.SERVICE_UNAVAILABLE),
         generate_unique_id_function=lambda route: route.name,
         # The interactive pages would load their scripts from a third party.
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     app.state.engine = services.engine
     app.state.autocommit_engine = services.engine.execution_options(isolation_level="AUTOCOMMIT")

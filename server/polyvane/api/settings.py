@@ -1,23 +1,26 @@
-"""The environment variables that only the API needs."""
+"""The environment variables of sign-in and accounts."""
 
 from typing import Annotated, Self
 
 from pydantic import AnyUrl, Field, HttpUrl, NameEmail, UrlConstraints, field_validator, model_validator
 
 from polyvane.loopback import is_loopback_url
-from polyvane.settings import Settings
+from polyvane.settings import DatabaseSettings, Settings
 
 MIN_KEY_LENGTH = 32
 
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
 
 
-class ApiSettings(Settings):
-    public_url: HttpUrl = Field(validation_alias="POLYVANE_PUBLIC_URL")
-    token_key: str = Field(validation_alias="POLYVANE_TOKEN_KEY", min_length=MIN_KEY_LENGTH, repr=False)
+class AccountSettings(DatabaseSettings):
     email_hash_key: str = Field(
         validation_alias="POLYVANE_EMAIL_HASH_KEY", min_length=MIN_KEY_LENGTH, repr=False
     )
+
+
+class ApiSettings(AccountSettings, Settings):
+    public_url: HttpUrl = Field(validation_alias="POLYVANE_PUBLIC_URL")
+    token_key: str = Field(validation_alias="POLYVANE_TOKEN_KEY", min_length=MIN_KEY_LENGTH, repr=False)
     smtp_url: SmtpUrl = Field(validation_alias="POLYVANE_SMTP_URL", repr=False)
     mail_from: NameEmail = Field(validation_alias="POLYVANE_MAIL_FROM")
 

@@ -14,7 +14,6 @@ from polyvane.auth.tables import UserSession
 from polyvane.billing.entitlement import Tier, has_active_subscription
 
 SESSION_LIFETIME = timedelta(days=90)
-TOKEN_ALGORITHM = "HS256"
 
 SELECT_IS_SUBSCRIBER = select(has_active_subscription(UserSession.user_id, bindparam("now"))).where(
     UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now")
@@ -30,6 +29,10 @@ class Member:
     tier: Tier
 
 
+def load_signing_key(token_key: str) -> jwt.Key:
+    return jwt.Key.from_secret(token_key, "HS256")
+
+
 async def create_session(connection: AsyncConnection, user_id: str, token_key: str, now: datetime) -> str:
     """Return a new session's token, and create the account of `user_id` on its first sign-in."""
     session_id = uuid4()
@@ -39,7 +42,7 @@ async def create_session(connection: AsyncConnection, user_id: str, token_key: s
         insert(UserSession).values(id=session_id, user_id=user_id, expires_at=expires_at)
     )
     claims = {"sub": user_id, "jti": str(session_id), "exp": expires_at}
-    return jwt.encode(claims, token_key, TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(token_key))
 
 
 async def delete_session(connection: AsyncConnection, session_id: UUID) -> None:
@@ -53,7 +56,7 @@ async def find_member(
     try:
         # The query checks the expiry against `now`; PyJWT would use the system clock.
         claims = jwt.decode(
-            token, token_key, [TOKEN_ALGORITHM], options={"require": ["sub", "jti"], "verify_exp": False}
+            token, load_signing_key(token_key), options={"require": ["sub", "jti"], "verify_exp": False}
         )
     except jwt.InvalidTokenError:
         return None

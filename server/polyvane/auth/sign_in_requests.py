@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 
 import jwt
 
-from polyvane.auth.sessions import TOKEN_ALGORITHM
+from polyvane.auth.sessions import load_signing_key
 
 REQUEST_LIFETIME = timedelta(hours=1)
 # Keeps request tokens and session tokens apart, although one key signs both.
@@ -27,7 +27,7 @@ def encode_request(request: SignInRequest, token_key: str, now: datetime) -> str
         "state": request.state,
         "code_challenge": request.code_challenge,
     }
-    return jwt.encode(claims, token_key, TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(token_key))
 
 
 def decode_request(token: str, token_key: str, now: datetime) -> SignInRequest | None:
@@ -35,7 +35,7 @@ def decode_request(token: str, token_key: str, now: datetime) -> SignInRequest |
     try:
         # The expiry is checked against `now`; PyJWT would use the system clock.
         claims = jwt.decode(
-            token, token_key, [TOKEN_ALGORITHM], audience=AUDIENCE, options={"verify_exp": False}
+            token, load_signing_key(token_key), audience=AUDIENCE, options={"verify_exp": False}
         )
     except jwt.InvalidTokenError:
         return None

@@ -49,14 +49,14 @@ def verify_signed_payload(jws: str, payload_class: type[PayloadType], root_sha25
         header = JwsHeader.model_validate(jwt.get_unverified_header(jws))
         chain = [x509.load_der_x509_certificate(b64decode(encoded)) for encoded in header.x5c]
         leaf_key = verify_chain(chain, root_sha256)
-        payload = payload_class.model_validate_json(jwt.PyJWS().decode(jws, leaf_key, ["ES256"]))
+        payload = payload_class.model_validate_json(jwt.PyJWS().decode(jws, leaf_key))
     except VERIFICATION_ERRORS as error:
         raise InvalidReceiptError(f"The JWS failed verification with {type(error).__name__}.") from None
     require_validity(chain, payload.signed_date)
     return payload
 
 
-def verify_chain(chain: list[x509.Certificate], root_sha256: str) -> EllipticCurvePublicKey:
+def verify_chain(chain: list[x509.Certificate], root_sha256: str) -> jwt.Key:
     """Return the leaf's key once every certificate has the issuer and the role that Apple gives it."""
     leaf, intermediate, root = chain
     if root.fingerprint(SHA256()).hex() != root_sha256:
@@ -71,7 +71,7 @@ def verify_chain(chain: list[x509.Certificate], root_sha256: str) -> EllipticCur
     leaf_key = leaf.public_key()
     if not isinstance(leaf_key, EllipticCurvePublicKey):
         raise InvalidReceiptError("The leaf certificate in x5c has no elliptic-curve key.")
-    return leaf_key
+    return jwt.Key.load(leaf_key, "ES256")
 
 
 def require_validity(chain: list[x509.Certificate], signed_date: datetime) -> None:

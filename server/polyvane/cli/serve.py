@@ -1,7 +1,6 @@
 """`polyvane serve`: the API with its production services."""
 
 import asyncio
-from contextlib import AsyncExitStack
 from typing import Annotated
 
 import structlog
@@ -13,12 +12,10 @@ from polyvane.api.settings import ApiSettings
 from polyvane.auth.services import SignInServices
 from polyvane.auth.smtp_mailer import SmtpMailer
 from polyvane.billing.stores import open_stores
+from polyvane.cli.startup import open_database
 from polyvane.clock import get_utc_now
 from polyvane.configuration.file import Configuration, load_configuration
-from polyvane.database import create_database_engine
 from polyvane.logs import configure_logging
-from polyvane.markets.registry import store_markets
-from polyvane.migrations.runner import require_current_schema
 from polyvane.settings import load_settings
 
 logger = structlog.get_logger(__name__)
@@ -36,13 +33,10 @@ def serve(
 
 
 async def serve_api(settings: ApiSettings, configuration: Configuration, host: str, port: int) -> None:
-    async with AsyncExitStack() as stack:
-        engine = create_database_engine(settings.database_url)
-        stack.push_async_callback(engine.dispose)
-        await require_current_schema(engine)
-        async with engine.begin() as connection:
-            await store_markets(connection, configuration.markets)
-
+    async with (
+        open_stores(configuration.billing, get_utc_now) as stores,
+        open_database(settings.database_url, configuration.markets) as engine,
+    ):
         services = ApiServices(
             engine=engine,
             clock=get_utc_now,
@@ -53,7 +47,7 @@ async def serve_api(settings: ApiSettings, configuration: Configuration, host: s
                 email_hash_key=settings.email_hash_key,
                 public_url=str(settings.public_url),
             ),
-            stores=await stack.enter_async_context(open_stores(configuration.billing, get_utc_now)),
+            stores=stores,
             contact_address=settings.mail_from.email,
         )
         # An access log would hold client addresses. uvicorn takes a client's address from X-Forwarded-For

@@ -39,7 +39,9 @@ async def test_invalid_token_is_refused_on_a_public_route(client):
     assert (response.status_code, response.json()["code"]) == (401, "invalid_token")
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("another-key-" * 3, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.from_secret("another-key-" * 3), "HS256"), (None, "none")]
+)
 async def test_token_without_our_signature_is_refused(client, factory, key, algorithm):
     token = (await factory.sign_in())["Authorization"].removeprefix("Bearer ")
     forged_token = jwt.encode(jwt.decode(token, options={"verify_signature": False}), key, algorithm)
