@@ -1,13 +1,13 @@
 {% extends "legal/layout.html" %}
 {% block title %}Delete your account{% endblock %}
 {% block content %}
-<p class="subtitle">Deletion takes effect at once and cannot be undone.</p>
+<p class="subtitle">Deletion cannot be undone.</p>
 <section>
   <h2>In the Polyvane app</h2>
   <ol>
     <li>Sign in with the account’s email address.</li>
     <li>Open <strong>Settings</strong>.</li>
-    <li>Tap <strong>Delete account</strong> and confirm.</li>
+    <li>Tap <strong>Delete account</strong> and confirm. It takes effect at once.</li>
   </ol>
 </section>
 <section>

@@ -1,6 +1,8 @@
 {% extends "sign_in/layout.html" %}
 {% set needs_new_code = notice and notice.name in ("expired_code", "too_many_tries") %}
 {% block title %}{{ "Get a new code" if needs_new_code else "Check your email" }}{% endblock %}
+{# This page answers a POST, so a browser could not return to it from a footer link. #}
+{% block footer %}{% endblock %}
 {% block content %}
 <p class="subtitle">
   {{ "You are signing in as" if needs_new_code else "We sent a %d-digit code to" % code_length }}
@@ -30,6 +32,6 @@
   <a class="link" href="sign-in?request={{ request_token }}">Change address</a>
 </form>
 {% if not needs_new_code %}
-<p class="hint">The code expires in {{ lifetime_minutes }} minutes. If it doesn’t arrive, check your spam folder.</p>
+<p class="hint">A code lasts {{ lifetime_minutes }} minutes. If yours doesn’t arrive, check your spam folder.</p>
 {% endif %}
 {% endblock %}

@@ -1,7 +1,7 @@
 {% extends "sign_in/layout.html" %}
 {% block title %}Sign in{% endblock %}
 {% block content %}
-<p class="subtitle">Enter your email and we’ll send you a one-time code. New here? The same code creates your account.</p>
+<p class="subtitle">We’ll email you a one-time code. If you’re new, it also creates your account.</p>
 <form class="fields" method="post" action="sign-in?request={{ request_token }}" novalidate>
   <label for="email">Email address</label>
   <input id="email" name="email" type="email" value="{{ email }}" placeholder="name@example.com"
