@@ -2,9 +2,10 @@
 
 import asyncio
 import datetime
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Coroutine, Iterable, Mapping
 from dataclasses import dataclass, field
 from itertools import islice
+from typing import TypeVar
 
 import structlog
 from sqlalchemy.ext.asyncio import AsyncEngine
@@ -31,10 +32,13 @@ from polyvane.markets.registry import increment_market_revision
 
 logger = structlog.get_logger(__name__)
 
-# Only one batch of candles is in memory at a time, and each batch is one transaction.
-BATCH_ASSET_COUNT = 100
+# A batch is one transaction. One batch is fetched while others are written, and no more are in memory.
+BATCH_ASSET_COUNT = 25
+MAX_CONCURRENT_BATCHES = 3
 MAX_CONCURRENT_FETCHES = 8
 MAX_LOGGED_PROBLEMS = 20
+
+ResultType = TypeVar("ResultType")
 
 
 @dataclass
@@ -65,20 +69,40 @@ async def import_candles(
         last_dates = await load_last_candle_dates(connection, market.id)
 
     summary = ImportSummary(asset_count=len(last_dates))
-    importer = BatchImporter(engine, market.id, source, through_date, summary)
+    importer = BatchImporter(
+        engine, market.id, source, through_date, summary, asyncio.Semaphore(MAX_CONCURRENT_FETCHES)
+    )
     symbols = list(last_dates)
-    for start in range(0, len(symbols), BATCH_ASSET_COUNT):
-        batch = {symbol: last_dates[symbol] for symbol in symbols[start : start + BATCH_ASSET_COUNT]}
-        await importer.import_batch(batch)
-        if on_progress:
-            on_progress(start + len(batch), len(symbols))
+    batch_starts = iter(range(0, len(symbols), BATCH_ASSET_COUNT))
+    completed_count = 0
 
+    async def import_remaining_batches() -> None:
+        nonlocal completed_count
+        for start in batch_starts:
+            batch = {symbol: last_dates[symbol] for symbol in symbols[start : start + BATCH_ASSET_COUNT]}
+            await importer.import_batch(batch)
+            completed_count += len(batch)
+            if on_progress:
+                on_progress(completed_count, len(symbols))
+
+    await run_concurrently(import_remaining_batches() for _ in range(MAX_CONCURRENT_BATCHES))
+    summary.failures = dict(sorted(summary.failures.items()))
     if len(summary.failures) == summary.asset_count:
         raise CandleSourceError(
             f"Every asset of market_id={market.id!r} failed. The first error: {summary.failures[symbols[0]]}"
         )
     log_problems(market.id, summary)
     return summary
+
+
+async def run_concurrently(coroutines: Iterable[Coroutine[None, None, ResultType]]) -> list[ResultType]:
+    """Return the results in order. The first error cancels the other coroutines and is raised unwrapped."""
+    try:
+        async with asyncio.TaskGroup() as task_group:
+            tasks = [task_group.create_task(coroutine) for coroutine in coroutines]
+    except ExceptionGroup as errors:
+        raise errors.exceptions[0] from None
+    return [task.result() for task in tasks]
 
 
 def log_problems(market_id: str, summary: ImportSummary) -> None:
@@ -100,6 +124,7 @@ class BatchImporter:
     source: CandleSource
     through_date: datetime.date
     summary: ImportSummary
+    fetch_semaphore: asyncio.Semaphore
 
     async def import_batch(self, last_dates: Mapping[str, datetime.date | None]) -> None:
         """Import the symbols of `last_dates`, which holds the date of each one's newest stored candle."""
@@ -128,10 +153,9 @@ class BatchImporter:
 
     async def fetch_batch(self, requests: Mapping[str, CandleRequest]) -> dict[str, list[Candle]]:
         """Return the candles by symbol, without the symbols that failed or have no candle yet."""
-        semaphore = asyncio.Semaphore(MAX_CONCURRENT_FETCHES)
 
         async def fetch_asset(symbol: str, request: CandleRequest) -> list[Candle]:
-            async with semaphore:
+            async with self.fetch_semaphore:
                 try:
                     return await self.source.fetch_candles(
                         symbol, through_date=request.through_date, candle_count=request.candle_count
@@ -142,15 +166,8 @@ class BatchImporter:
                     self.summary.failures[symbol] = str(error)
                     return []
 
-        try:
-            async with asyncio.TaskGroup() as task_group:
-                tasks = {
-                    symbol: task_group.create_task(fetch_asset(symbol, request))
-                    for symbol, request in requests.items()
-                }
-        except* SourceUnavailableError as errors:
-            raise errors.exceptions[0] from None
-        return {symbol: task.result() for symbol, task in tasks.items() if task.result()}
+        results = await run_concurrently(fetch_asset(symbol, request) for symbol, request in requests.items())
+        return {symbol: candles for symbol, candles in zip(requests, results, strict=True) if candles}
 
     async def load_stored_candles(self, fetched: Mapping[str, list[Candle]]) -> dict[str, list[Candle]]:
         """Return, by symbol, the stored candles from the first fetched date on."""
