@@ -2,10 +2,12 @@
 
 import asyncio
 import signal
+from contextlib import AsyncExitStack
 
 import structlog
 
 from polyvane.billing.stores import open_stores
+from polyvane.candles.sources import open_candle_source
 from polyvane.cli.startup import open_database
 from polyvane.clock import get_utc_now
 from polyvane.configuration.file import Configuration, load_configuration
@@ -21,16 +23,21 @@ logger = structlog.get_logger(__name__)
 
 async def run_until_signalled(database_url: str, configuration: Configuration) -> None:
     stop_event = asyncio.Event()
-    async with (
-        open_chat_models(configuration.models) as models,
-        open_push_senders(configuration.push, get_utc_now) as senders,
-        open_stores(configuration.billing, get_utc_now) as stores,
-        open_database(database_url, configuration.markets) as engine,
-    ):
+    async with AsyncExitStack() as stack:
+        models = await stack.enter_async_context(open_chat_models(configuration.models))
+        senders = await stack.enter_async_context(open_push_senders(configuration.push, get_utc_now))
+        stores = await stack.enter_async_context(open_stores(configuration.billing, get_utc_now))
+        engine = await stack.enter_async_context(open_database(database_url, configuration.markets))
+        # A source stays open between checks, because it remembers an exchange's ban.
+        market_sources = [
+            (market, await stack.enter_async_context(open_candle_source(market.source)))
+            for market in configuration.markets
+            if market.active
+        ]
         for signal_number in (signal.SIGTERM, signal.SIGINT):
             asyncio.get_running_loop().add_signal_handler(signal_number, stop_event.set)
         jobs = [
-            *create_market_jobs(engine, configuration.markets, models, get_utc_now),
+            *create_market_jobs(engine, market_sources, models, get_utc_now),
             *create_periodic_jobs(engine, senders, stores, get_utc_now),
         ]
         logger.info("worker_started", jobs=[job.name for job in jobs])

@@ -65,7 +65,7 @@ class HttpChatModel:
                 body = await read_limited_body(response)
         except TimeoutError:
             raise TransientModelError(f"No reply within timeout_seconds={timeout_seconds:g}") from None
-        except httpx2.RequestError as error:
+        except (httpx2.RequestError, OSError) as error:
             # The error's own message can quote the URL or a header.
             raise TransientModelError(f"The request to base_url failed: {type(error).__name__}") from None
         return read_completion(response.status_code, response.headers, body, self._api_key)

@@ -7,6 +7,8 @@ CONTROL_CATEGORIES = {"Cc", "Cf", "Cs"}
 
 
 def remove_control_characters(text: str) -> str:
+    if text.isprintable():
+        return text
     return "".join(
         character for character in text if unicodedata.category(character) not in CONTROL_CATEGORIES
     )

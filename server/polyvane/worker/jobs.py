@@ -12,9 +12,9 @@ from tenacity import retry, retry_if_exception_type, stop_after_attempt, wait_ex
 from polyvane.auth.cleanup import delete_expired_sign_in_data
 from polyvane.billing.renewals import refresh_subscriptions
 from polyvane.billing.stores import Stores
-from polyvane.candles.sources import open_candle_source
+from polyvane.candles.source import CandleSource
 from polyvane.clock import Clock
-from polyvane.configuration.markets import MarketConfiguration
+from polyvane.configuration.markets import MarketDefinition
 from polyvane.opinions.chat_model import ChatModel
 from polyvane.push.delivery import delete_expired_pushes, deliver_due_pushes
 from polyvane.push.sender import PushSender
@@ -37,23 +37,25 @@ retry_while_database_is_unavailable = retry(
 
 
 def create_market_jobs(
-    engine: AsyncEngine, markets: Sequence[MarketConfiguration], models: Sequence[ChatModel], clock: Clock
+    engine: AsyncEngine,
+    market_sources: Sequence[tuple[MarketDefinition, CandleSource]],
+    models: Sequence[ChatModel],
+    clock: Clock,
 ) -> list[Job]:
     concurrency_limit = asyncio.Semaphore(MAX_CONCURRENT_CHECK_COUNT)
 
     @retry_while_database_is_unavailable
-    async def check_configured_market(market: MarketConfiguration) -> None:
-        async with concurrency_limit, open_candle_source(market.source) as source:
+    async def check_within_limit(market: MarketDefinition, source: CandleSource) -> None:
+        async with concurrency_limit:
             await check_market(engine, market, source, models, clock)
 
     return [
         Job(
             f"check_market/{market.id}",
             create_check_trigger(market),
-            partial(check_configured_market, market),
+            partial(check_within_limit, market, source),
         )
-        for market in markets
-        if market.active
+        for market, source in market_sources
     ]
 
 

@@ -1,0 +1,3 @@
+from tests.analysis.fixtures import scenario
+
+__all__ = ["scenario"]
