@@ -7,6 +7,7 @@ from urllib.parse import quote
 
 import httpx2
 import jwt
+from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
 from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import BaseModel, ValidationError
 
@@ -92,7 +93,10 @@ def classify_response(response: httpx2.Response) -> PushResult:
 
 def load_signing_key(path: Path) -> jwt.Key:
     try:
-        return jwt.Key.load(load_pem_private_key(path.read_bytes(), password=None), "ES256")
+        private_key = load_pem_private_key(path.read_bytes(), password=None)
+        if not isinstance(private_key, EllipticCurvePrivateKey):
+            raise TypeError(f"its type is {type(private_key).__name__}")
+        return jwt.Key.load(private_key, "ES256")
     except (OSError, ValueError, TypeError, jwt.InvalidKeyError) as error:
         raise PolyvaneError(
             f"push.apns.private_key_path: Cannot read {path} as a P-256 private key (.p8): {error}"

@@ -29,17 +29,20 @@ async def load_watchlist(connection: AsyncConnection, user_id: str, limit: int) 
     # The version is read first: an edit between the two queries then costs the client a 409, whereas a
     # newer version on older rows would let it overwrite that edit.
     version = await connection.scalar(SELECT_VERSION, {"user_id": user_id})
-    rows = await connection.execute(SELECT_ROWS, {"user_id": user_id})
+    result = await connection.execute(SELECT_ROWS, {"user_id": user_id})
+    # Plain dictionaries are faster to build and to validate than SQLAlchemy's row mappings.
+    column_names = list(result.keys())
+    rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
     items = [
         {
             "asset_id": row["id"],
             "alert_on": row["alert_on"],
-            "asset": dict(row),
+            "asset": row,
             "previous_rating": row["previous_rating"],
             "direction_changed": is_direction_change(row["previous_rating"], row["rating"]),
             "paused": row["position"] >= limit,
         }
-        for row in rows.mappings().all()
+        for row in rows
     ]
     return WatchlistResponse.model_validate({"version": version or 0, "limit": limit, "items": items})
 

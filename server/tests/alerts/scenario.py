@@ -3,7 +3,7 @@
 import asyncio
 from datetime import timedelta
 
-from sqlalchemy import select, text, update
+from sqlalchemy import insert, select, text, update
 
 from polyvane.accounts.tables import User
 from polyvane.alerts.publishing import create_run_alerts
@@ -89,7 +89,7 @@ class Scenario:
                 "is_core": True,
                 "analysed_at": self.clock(),
             }
-            await connection.execute(AssetAnalysis.__table__.insert(), values)
+            await connection.execute(insert(AssetAnalysis), values)
         await create_run_alerts(
             connection,
             run_id=run_id,
