@@ -7,7 +7,13 @@ const PLATFORMS = ['ios', 'android'];
 
 execFileSync(
   'npx',
-  ['expo', 'export', ...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--source-maps', '--no-bytecode'],
+  [
+    'expo',
+    'export',
+    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+    '--source-maps',
+    '--no-bytecode',
+  ],
   { stdio: 'inherit', env: { ...process.env, POLYVANE_API_URL: 'https://api.example.com' } },
 );
 

@@ -1,0 +1,33 @@
+import axios from 'axios';
+
+import { API_URL } from './addresses';
+
+const apiClient = axios.create({ baseURL: API_URL, proxy: false });
+
+/** A model's rating and confidence, or null for a model that fails. */
+type Reply = [rating: string, confidence: number] | null;
+
+/** Runs the real pipeline on the market's next trading day. Each model gives every asset its reply. */
+export async function runTradingDay(marketId: string, replies: Reply[]): Promise<void> {
+  await apiClient.post(
+    `/e2e/markets/${marketId}/runs`,
+    replies.map((reply) => reply && { rating: reply[0], confidence: reply[1] }),
+  );
+}
+
+export function runUnanimousDay(marketId: string, rating: string): Promise<void> {
+  return runTradingDay(marketId, Array(3).fill([rating, 70]));
+}
+
+export async function getNewestRunState(marketId: string): Promise<string> {
+  const { data } = await apiClient.get('/ready');
+  return data.markets.find((market) => market.marketId === marketId).state;
+}
+
+export async function getMailedCode(address: string): Promise<string> {
+  return (await apiClient.get('/dev/mail', { params: { address } })).data.code;
+}
+
+export async function findAssetId(ticker: string): Promise<string> {
+  return (await apiClient.get('/search', { params: { q: ticker } })).data[0].id;
+}
