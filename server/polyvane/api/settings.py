@@ -1,8 +1,10 @@
 """The environment variables of sign-in and accounts."""
 
+import re
+from email.utils import parseaddr
 from typing import Annotated, Self
 
-from pydantic import AnyUrl, Field, HttpUrl, NameEmail, UrlConstraints, field_validator, model_validator
+from pydantic import AnyUrl, Field, HttpUrl, UrlConstraints, field_validator, model_validator
 
 from polyvane.loopback import is_loopback_url
 from polyvane.settings import DatabaseSettings, Settings
@@ -22,7 +24,7 @@ class ApiSettings(AccountSettings, Settings):
     public_url: HttpUrl = Field(validation_alias="POLYVANE_PUBLIC_URL")
     token_key: str = Field(validation_alias="POLYVANE_TOKEN_KEY", min_length=MIN_KEY_LENGTH, repr=False)
     smtp_url: SmtpUrl = Field(validation_alias="POLYVANE_SMTP_URL", repr=False)
-    mail_from: NameEmail = Field(validation_alias="POLYVANE_MAIL_FROM")
+    sender_address: str = Field(validation_alias="POLYVANE_MAIL_FROM")
 
     @field_validator("public_url")
     @classmethod
@@ -30,6 +32,15 @@ class ApiSettings(AccountSettings, Settings):
         if public_url.scheme != "https" and not is_loopback_url(public_url):
             raise ValueError("must use https:// unless its host is a loopback address")
         return public_url
+
+    @field_validator("sender_address")
+    @classmethod
+    def parse_sender_address(cls, mail_from: str) -> str:
+        # email-validator would refuse the reserved domains, such as `.test`, that a staging server uses.
+        _, address = parseaddr(mail_from)
+        if not re.fullmatch(r"[\w.+-]+@[\w.-]+", address, re.ASCII):
+            raise ValueError("must be an email address, as in hello@example.com")
+        return address
 
     @model_validator(mode="after")
     def require_distinct_keys(self) -> Self:

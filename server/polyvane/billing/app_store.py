@@ -95,7 +95,8 @@ class AppStore:
         )
 
     def verify_notification(self, signed_payload: str) -> VerifiedPurchase | None:
-        data = verify_signed_payload(signed_payload, Notification, self._root_sha256).data
+        notification = verify_signed_payload(signed_payload, Notification, self._root_sha256)
+        data = notification.data
         if data is None:
             return None
         self._require_bundle_id(data.bundle_id)
@@ -103,7 +104,10 @@ class AppStore:
             raise InvalidReceiptError(f"appAppleId={data.app_apple_id} is not the configured app_apple_id.")
         if data.signed_transaction_info is None:
             return None
-        purchase = self.verify_transaction(data.signed_transaction_info)
+        # The status dates from the notification, which can be later than the transaction's signature.
+        purchase = replace(
+            self.verify_transaction(data.signed_transaction_info), verified_at=notification.signed_date
+        )
         if data.signed_renewal_info is None:
             return purchase
         renewal = verify_signed_payload(data.signed_renewal_info, RenewalInfo, self._root_sha256)

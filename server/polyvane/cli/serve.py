@@ -43,12 +43,12 @@ async def serve_api(settings: ApiSettings, configuration: Configuration, host: s
             token_key=settings.token_key,
             model_names=[model.name for model in configuration.models],
             sign_in=SignInServices(
-                mailer=SmtpMailer(settings.smtp_url, settings.mail_from.email),
+                mailer=SmtpMailer(settings.smtp_url, settings.sender_address),
                 email_hash_key=settings.email_hash_key,
                 public_url=str(settings.public_url),
             ),
             stores=stores,
-            contact_address=settings.mail_from.email,
+            contact_address=settings.sender_address,
         )
         # An access log would hold client addresses. uvicorn takes a client's address from X-Forwarded-For
         # when the peer is listed in FORWARDED_ALLOW_IPS.

@@ -139,6 +139,17 @@ async def test_order_and_repetition_do_not_change_the_result(
     assert (subscription["expiresAt"], subscription["willRenew"]) == ("2027-03-09T22:00:00Z", False)
 
 
+async def test_notification_is_ordered_by_its_own_signed_date(customer, apple, clock, post_notification):
+    earlier_transaction = apple.sign_transaction()
+    clock.advance(hours=1)
+    await customer.submit_receipt(apple.sign_transaction())
+    clock.advance(hours=1)
+
+    await post_notification(apple.sign_notification(earlier_transaction, status=REVOKED))
+
+    assert await customer.get_tier() == "free"
+
+
 async def test_forged_notification_changes_nothing(subscriber, clock, post_notification):
     forger = AppleSigner(clock, create_chain(create_identity("Root", is_ca=True)))
 

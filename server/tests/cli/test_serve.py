@@ -116,6 +116,13 @@ def test_public_url_needs_no_tls_on_loopback(monkeypatch, host):
     assert load_settings(ApiSettings).public_url.host == host
 
 
+@pytest.mark.parametrize("mail_from", ["hello@example.test", "Polyvane <hello@example.test>"])
+def test_sender_is_read_with_or_without_a_display_name(monkeypatch, mail_from):
+    monkeypatch.setenv("POLYVANE_MAIL_FROM", mail_from)
+
+    assert load_settings(ApiSettings).sender_address == "hello@example.test"
+
+
 async def test_sign_in_leaves_no_address_code_or_token_in_the_log(flow, process):
     headers = await flow.sign_in()
 
