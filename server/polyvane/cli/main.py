@@ -7,6 +7,7 @@ from typing import ParamSpec
 import typer
 
 from polyvane.cli.check_config import check_config
+from polyvane.cli.delete_account import delete_account
 from polyvane.cli.failures import EXPECTED_ERRORS, describe_error
 from polyvane.cli.list_runs import list_runs
 from polyvane.cli.migrate import migrate
@@ -43,3 +44,4 @@ cli.command()(exit_on_expected_error(run_worker))
 cli.command()(exit_on_expected_error(run_analysis))
 cli.command()(exit_on_expected_error(list_runs))
 cli.command()(exit_on_expected_error(check_config))
+cli.command()(exit_on_expected_error(delete_account))
