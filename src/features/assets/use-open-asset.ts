@@ -13,7 +13,8 @@ export function useOpenAsset(): (asset: RatedAsset | string) => void {
   return (asset) => {
     const assetId = typeof asset === 'string' ? asset : asset.id;
     if (typeof asset !== 'string') queryClient.setQueryData(getAssetPreviewQueryKey(assetId), asset);
-    router.navigate({ pathname: '/assets/[assetId]', params: { assetId } });
+    // The route is singular because Expo reserves /assets for static files.
+    router.navigate({ pathname: '/asset/[assetId]', params: { assetId } });
   };
 }
 
