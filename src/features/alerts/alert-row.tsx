@@ -76,7 +76,7 @@ export const AlertRow = memo(function AlertRow({ alert, isFirst, isLast, onPress
           <Text weight={weight} color={alert.read ? 'textSecondary' : color}>
             {headline}
           </Text>
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={3}>
             {detail}
           </Text>
         </View>

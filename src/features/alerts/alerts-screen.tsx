@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useQueryState } from '@/api/query-state';
+import { useRefetchOnScreenFocus } from '@/api/use-refetch-on-screen-focus';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
@@ -11,7 +12,7 @@ import { SignInInvitation } from '@/features/auth/sign-in-invitation';
 
 import { AlertList } from './alert-list';
 import { AlertsSkeleton } from './alerts-skeleton';
-import { useAlerts, useMarkRead } from './use-alerts';
+import { ALERTS_QUERY_KEY, useAlerts, useMarkRead } from './use-alerts';
 
 const TITLE = 'Alerts';
 
@@ -20,6 +21,7 @@ export function AlertsScreen() {
   const { query, alerts, unreadCount } = useAlerts();
   const { status, offlineSince } = useQueryState(query);
   const markRead = useMarkRead();
+  useRefetchOnScreenFocus(ALERTS_QUERY_KEY);
 
   if (userId === null) {
     return (

@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useSession } from '@/features/auth/session-context';
@@ -26,8 +25,6 @@ export function PushListener() {
     // A push follows a new run, so even recently loaded data is out of date.
     void queryClient.invalidateQueries();
     if (userId !== null) markRead({ alertId: data.alertId });
-    // An open sheet or detail screen would cover Home.
-    if (router.canDismiss()) router.dismissAll();
     openAlertSubject(data);
   });
   useEffect(() => push.onOpen((data) => openPush(data)), [push]);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { useApiClient } from '@/api/api-client-context';
@@ -17,18 +17,29 @@ export function useDeviceRegistration(): void {
   const { userId } = useSession();
   const { status } = usePushPermission();
   const canRegister = useIsOnline() && userId !== null && status === 'granted';
-  const [pushToken, setPushToken] = useState<string | null>(null);
-
-  useEffect(() => push.onTokenChange(setPushToken), [push]);
 
   useEffect(() => {
-    if (!canRegister || pushToken !== null) return;
-    return retryUntilSuccess(async () => setPushToken(await push.getToken()));
-  }, [canRegister, push, pushToken]);
+    if (!canRegister) return;
 
-  useEffect(() => {
-    if (!canRegister || pushToken === null) return;
-    const device: DeviceRegistration = { pushToken, platform: Platform.OS === 'android' ? 'android' : 'ios' };
-    return retryUntilSuccess((signal) => apiClient.put('/devices', device, { signal }));
-  }, [apiClient, canRegister, pushToken, userId]);
+    function startRegistration(rotatedToken?: string): () => void {
+      return retryUntilSuccess(async (signal) => {
+        const device: DeviceRegistration = {
+          // `getToken` also notifies the token listener, so calling it for a rotation would loop.
+          pushToken: rotatedToken ?? (await push.getToken()),
+          platform: Platform.OS === 'android' ? 'android' : 'ios',
+        };
+        await apiClient.put('/devices', device, { signal });
+      });
+    }
+
+    let stopRegistration = startRegistration();
+    const unsubscribe = push.onTokenChange((token) => {
+      stopRegistration();
+      stopRegistration = startRegistration(token);
+    });
+    return () => {
+      unsubscribe();
+      stopRegistration();
+    };
+  }, [apiClient, canRegister, push, userId]);
 }

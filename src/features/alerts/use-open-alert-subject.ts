@@ -8,7 +8,14 @@ type AlertSubject = { assetId: string | null; marketId: string };
 export function useOpenAlertSubject(): (subject: AlertSubject) => void {
   const openAsset = useOpenAsset();
   return ({ assetId, marketId }) => {
-    if (assetId !== null) openAsset(assetId);
-    else router.navigate({ pathname: '/', params: { marketId } });
+    // A push can be tapped while a sheet or a detail screen covers the tabs.
+    const areTabsCovered = router.canDismiss();
+    if (assetId !== null) {
+      if (areTabsCovered) router.dismissAll();
+      return openAsset(assetId);
+    }
+    const home = { pathname: '/', params: { marketId } } as const;
+    if (areTabsCovered) router.dismissTo(home);
+    else router.navigate(home);
   };
 }

@@ -1,4 +1,4 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, replaceEqualDeep, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 
@@ -31,10 +31,24 @@ function buildWatchlist(response: WatchlistResponse | undefined, edits: Watchlis
   return { items: applyEdits(items, edits, limit), limit };
 }
 
+/** The default structural sharing matches rows by index, so a removal would re-render every row below it. */
+function reuseUnchangedItems(
+  previous: WatchlistResponse | undefined,
+  next: WatchlistResponse,
+): WatchlistResponse {
+  const previousItems = new Map(previous?.items.map((item) => [item.assetId, item]));
+  return {
+    ...next,
+    items: next.items.map((item) => replaceEqualDeep(previousItems.get(item.assetId), item)),
+  };
+}
+
 export function getWatchlistQueryOptions(apiClient: AxiosInstance) {
   return queryOptions({
     queryKey: WATCHLIST_QUERY_KEY,
     queryFn: async ({ signal }) => (await apiClient.get<WatchlistResponse>('/watchlist', { signal })).data,
+    structuralSharing: (previous, next) =>
+      reuseUnchangedItems(previous as WatchlistResponse | undefined, next as WatchlistResponse),
   });
 }
 

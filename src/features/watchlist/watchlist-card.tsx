@@ -37,16 +37,16 @@ export function WatchlistCard({ item, onAlertChange, ...pressableProps }: Watchl
         className={`py-3 pr-3 ${accent ? 'pl-[30px]' : 'pl-8'}`}
         {...pressableProps}
       >
-        <View className="flex-row items-center gap-3">
-          <Text variant="rowTitle" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap gap-x-3">
+          <Text variant="rowTitle" className="shrink">
             {asset.title}
           </Text>
-          <Text variant="rowTitle" weight="semibold" isTabular>
+          <Text variant="rowTitle" weight="semibold" isTabular className="ml-auto">
             {formatPrice(asset.lastClose, asset.currency)}
           </Text>
         </View>
         <View className="flex-row gap-3">
-          <Text variant="caption" numberOfLines={2} className="flex-1">
+          <Text variant="caption" numberOfLines={3} className="flex-1">
             {formatAssetSubtitle(asset)}
           </Text>
           <PriceChange changePct={asset.changePct} />
@@ -56,7 +56,7 @@ export function WatchlistCard({ item, onAlertChange, ...pressableProps }: Watchl
         </View>
       </Pressable>
       {/* A sibling of the button, because a screen reader cannot reach a control inside another. */}
-      <View className="absolute bottom-3 right-3 h-7 flex-row items-center gap-1.5">
+      <View className="absolute bottom-1 right-3 h-11 flex-row items-center gap-1.5">
         {item.paused ? (
           <Badge label="Paused" color="warning" />
         ) : (

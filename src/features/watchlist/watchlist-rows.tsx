@@ -12,17 +12,19 @@ import { WatchlistRow } from './watchlist-row';
 
 const ROW_GAP = 12;
 const CONTENT_STYLE = { gap: ROW_GAP, paddingHorizontal: 16, paddingBottom: 16 };
-const MOUNT_BATCH_SIZE = 10;
-const MOUNT_INTERVAL_MS = 100;
+const INITIAL_ROW_COUNT = 8;
+const MOUNT_BATCH_SIZE = 4;
+const MOUNT_INTERVAL_MS = 50;
 
-/** A sortable list is not virtualised, so its rows mount in batches and the first ones appear at once. */
-function useMountedRowCount(rowCount: number): number {
-  const [mountedCount, setMountedCount] = useState(MOUNT_BATCH_SIZE);
+/** A sortable list is not virtualised, so its rows mount in small batches that leave time for touches. */
+function useMountedRowCount(rowCount: number, isDragging: boolean): number {
+  const [mountedCount, setMountedCount] = useState(INITIAL_ROW_COUNT);
   useEffect(() => {
-    if (mountedCount >= rowCount) return;
+    // New rows would reset the order of a drag in progress.
+    if (mountedCount >= rowCount || isDragging) return;
     const timeout = setTimeout(() => setMountedCount(mountedCount + MOUNT_BATCH_SIZE), MOUNT_INTERVAL_MS);
     return () => clearTimeout(timeout);
-  }, [mountedCount, rowCount]);
+  }, [isDragging, mountedCount, rowCount]);
   return mountedCount;
 }
 
@@ -37,7 +39,8 @@ export function WatchlistRows({ items, header, footer, onRefresh }: WatchlistRow
   const { moveAsset } = useWatchlistActions();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const refreshControl = useRefreshControl(onRefresh);
-  const mountedCount = useMountedRowCount(items.length);
+  const [isDragging, setIsDragging] = useState(false);
+  const mountedCount = useMountedRowCount(items.length, isDragging);
   const swipedRowRef = useRef<SwipeableMethods>(null);
 
   const replaceSwipedRow = useCallback((row: SwipeableMethods | null) => {
@@ -75,8 +78,15 @@ export function WatchlistRows({ items, header, footer, onRefresh }: WatchlistRow
         inactiveItemOpacity={1}
         itemEntering={null}
         scrollableRef={scrollViewRef}
-        onDragStart={() => void selectionAsync()}
-        onDragEnd={({ key, fromIndex, toIndex }) => moveAsset(key, toIndex - fromIndex)}
+        onDragStart={() => {
+          setIsDragging(true);
+          replaceSwipedRow(null);
+          void selectionAsync();
+        }}
+        onDragEnd={({ key, fromIndex, toIndex }) => {
+          setIsDragging(false);
+          moveAsset(key, toIndex - fromIndex);
+        }}
       />
       {footer}
     </Animated.ScrollView>

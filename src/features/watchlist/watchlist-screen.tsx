@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useQueryState } from '@/api/query-state';
+import { useRefetchOnScreenFocus } from '@/api/use-refetch-on-screen-focus';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
@@ -9,7 +10,7 @@ import { useSession } from '@/features/auth/session-context';
 import { SignInInvitation } from '@/features/auth/sign-in-invitation';
 
 import { formatWatchlistSummary } from './messages';
-import { useWatchlist } from './use-watchlist';
+import { useWatchlist, WATCHLIST_QUERY_KEY } from './use-watchlist';
 import { PausedNotice, PushPermissionNotice } from './watchlist-notices';
 import { WatchlistRows } from './watchlist-rows';
 import { WatchlistSkeleton } from './watchlist-skeleton';
@@ -21,6 +22,7 @@ export function WatchlistScreen() {
   const { query, watchlist } = useWatchlist();
   const { status, offlineSince } = useQueryState(query);
   const { items, limit } = watchlist;
+  useRefetchOnScreenFocus(WATCHLIST_QUERY_KEY);
 
   if (userId === null) {
     return (
