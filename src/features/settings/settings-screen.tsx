@@ -28,7 +28,7 @@ export function SettingsScreen() {
           <SignInInvitation
             icon="settings"
             title="Make Polyvane yours."
-            message="Sign in to choose your notifications and manage your plan."
+            message="Sign in to set your notifications and manage your subscription."
           />
         </Card>
       );

@@ -13,20 +13,15 @@ const BENEFITS: { icon: IconName; label: string }[] = [
   { icon: 'eyeOff', label: 'No ads' },
 ];
 
-export function BenefitList({ isCompact }: { isCompact: boolean }) {
+export function BenefitList() {
   return (
     <Card accent="modelAccent" padding="rows">
       {BENEFITS.map(({ icon, label }, index) => (
         <Fragment key={label}>
           {index > 0 && <Divider />}
-          <View className={`flex-row items-center gap-2.5 ${isCompact ? 'py-2' : 'py-3'}`}>
+          <View className="flex-row items-center gap-2.5 py-3">
             <Icon name={icon} size={21} color="modelAccent" />
-            <Text
-              variant={isCompact ? 'body' : 'lead'}
-              weight="medium"
-              color="textPrimary"
-              className="flex-1"
-            >
+            <Text variant="lead" weight="medium" color="textPrimary" className="flex-1">
               {label}
             </Text>
           </View>

@@ -25,7 +25,7 @@ const NOTICES: Record<UnsuccessfulOutcome, NoticeProps> = {
   },
   unconfirmed: {
     ...WAITING,
-    message: 'Your purchase is safe, but we couldn’t confirm it yet. We’ll keep trying; don’t pay again.',
+    message: 'Your purchase is safe, but we couldn’t confirm it yet. We’ll keep trying.',
   },
   alreadyOwned: { ...INFORMATION, message: 'The store already has your order. Try Restore purchases.' },
   ownedByAnotherAccount: {

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 
 import { BenefitList } from './benefit-list';
 
-// Below this height the logo would push the plans out of view.
+// Below this height the logo and the benefits would push the plans out of view.
 const MIN_FULL_LAYOUT_HEIGHT = 760;
 
 interface PaywallLayoutProps {
@@ -41,8 +41,9 @@ export function PaywallLayout({ title, subtitle, headerAction, footer, children 
             {subtitle}
           </Text>
         </View>
-        <BenefitList isCompact={isCompact} />
-        {children}
+        {isCompact && children}
+        <BenefitList />
+        {!isCompact && children}
       </ScrollView>
       <View className={`gap-2.5 px-4 pt-3 ${isCompact ? 'border-t border-border' : ''}`}>{footer}</View>
     </Screen>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { goBack } from '@/components/ui/detail-header';
 import { IconTile } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
@@ -18,7 +19,7 @@ import { usePlans } from './use-plans';
 const REASON_MESSAGES: Record<PaywallReason, string> = {
   watchlist_limit: 'Your free watchlist is full at 5 assets.',
   rationale: 'Read why every model made its call.',
-  history: 'See how each index moved over 90 days.',
+  history: 'See 90 days behind every index.',
   ads: 'Read the markets without ads.',
   upgrade: 'Get the full picture after every close.',
 };
@@ -52,6 +53,20 @@ export function PaywallOffer({ checkout }: { checkout: Checkout }) {
   const selectedPlanId = chosenPlanId ?? (action?.type === 'purchase' ? action.planId : undefined);
   const plan = plans?.find(({ id }) => id === selectedPlanId) ?? plans?.[0];
 
+  function renderMainButton() {
+    // PurchaseSync completes these in the background, so the user is not asked to pay a second time.
+    if (outcome === 'pending' || outcome === 'unconfirmed') return <Button label="Done" onPress={goBack} />;
+    if (isError) return <Button label="Try again" isLoading={isFetching} onPress={refetch} />;
+    return (
+      <Button
+        label={plan ? `Subscribe for ${plan.displayPrice} a ${plan.period}` : 'Subscribe'}
+        isLoading={isRunning && action?.type === 'purchase'}
+        disabled={!plan || isRunning}
+        onPress={() => plan && startAction({ type: 'purchase', planId: plan.id })}
+      />
+    );
+  }
+
   const restoreButton = (
     <Button
       variant="link"
@@ -65,16 +80,7 @@ export function PaywallOffer({ checkout }: { checkout: Checkout }) {
   const footer = (
     <>
       {action && outcome && outcome !== 'subscribed' && <CheckoutNotice action={action} outcome={outcome} />}
-      {isError ? (
-        <Button label="Try again" isLoading={isFetching} onPress={refetch} />
-      ) : (
-        <Button
-          label={plan ? `Subscribe for ${plan.displayPrice} a ${plan.period}` : 'Subscribe'}
-          isLoading={isRunning && action?.type === 'purchase'}
-          disabled={!plan || isRunning}
-          onPress={() => plan && startAction({ type: 'purchase', planId: plan.id })}
-        />
-      )}
+      {renderMainButton()}
       <RenewalTerms />
     </>
   );

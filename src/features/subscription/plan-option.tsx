@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
@@ -9,6 +9,8 @@ import type { Plan } from '@/services/billing';
 import { formatMonthlyEquivalent } from './plan-pricing';
 
 const PLAN_TITLES: Record<Plan['period'], string> = { month: 'Monthly', year: 'Yearly' };
+// Below this width the period moves under the price, which leaves room for the saving beside the title.
+const MIN_INLINE_PERIOD_WIDTH = 375;
 
 interface PlanOptionProps {
   plan: Plan;
@@ -19,6 +21,8 @@ interface PlanOptionProps {
 }
 
 export function PlanOption({ plan, savingPercent, isSelected, disabled, onSelect }: PlanOptionProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isPeriodInline = width / fontScale >= MIN_INLINE_PERIOD_WIDTH;
   const title = PLAN_TITLES[plan.period];
   const saving = savingPercent > 0 ? `Save ${savingPercent}%` : null;
   // Border and padding add up to the same width in both states, so selecting moves nothing.
@@ -47,9 +51,12 @@ export function PlanOption({ plan, savingPercent, isSelected, disabled, onSelect
         </View>
         {plan.period === 'year' && <Text variant="caption">{formatMonthlyEquivalent(plan)} a month</Text>}
       </View>
-      <Text variant="cardTitle" className="max-w-[50%] text-right">
-        {`${plan.displayPrice} /\u00A0${plan.period}`}
-      </Text>
+      <View className="max-w-[55%] items-end">
+        <Text variant="cardTitle" className="text-right">
+          {isPeriodInline ? `${plan.displayPrice} / ${plan.period}` : plan.displayPrice}
+        </Text>
+        {!isPeriodInline && <Text variant="caption">a {plan.period}</Text>}
+      </View>
     </Pressable>
   );
 }

@@ -23,8 +23,12 @@ export function RenewalTerms() {
   const { openLegalPage, openSubscriptionManagement } = useExternalLinks();
   return (
     <View>
-      <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} className="-mb-2 text-center">
-        Renews until you cancel in your store account.{'\n'}Polyvane also works without Plus.
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="-mb-2 max-w-[290px] self-center text-center"
+      >
+        Renews until you cancel in your store account. Polyvane also works without Plus.
       </Text>
       <View className="flex-row justify-center">
         <TermsLink label="Terms" onPress={() => openLegalPage('terms')} />
