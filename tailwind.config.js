@@ -11,8 +11,12 @@ module.exports = {
     colors: { transparent: 'transparent', ...colors },
     extend: {
       borderRadius: { card: '14px', inner: '10px' },
+      // A phone uses the first family only; the others give a browser a Hangul face with every weight.
       fontFamily: Object.fromEntries(
-        Object.entries(fontFamilies).map(([weight, family]) => [`inter-${weight}`, [family, 'sans-serif']]),
+        Object.entries(fontFamilies).map(([weight, family]) => [
+          `inter-${weight}`,
+          [family, '"Noto Sans CJK KR"', 'sans-serif'],
+        ]),
       ),
       opacity: { tint: '0.12' },
     },

@@ -13,6 +13,7 @@ const AXIS_PADDING = 14;
 const MAX_AXIS_FONT_SCALE = 1.3;
 const DATE_AXIS_HEIGHT = 22;
 const DATE_LABEL_WIDTH = 60;
+const MIN_DATE_LABEL_CENTER = 12;
 const VALUE_LABEL_HEIGHT = 18;
 
 type ChartFrameProps<Point> = {
@@ -72,12 +73,21 @@ export function ChartFrame<Point extends { date: string }>(props: ChartFrameProp
               key={offset}
               variant="axis"
               className="absolute bottom-0 text-center"
-              style={{ left: offset - DATE_LABEL_WIDTH / 2, width: DATE_LABEL_WIDTH }}
+              style={{
+                left: Math.max(offset, MIN_DATE_LABEL_CENTER) - DATE_LABEL_WIDTH / 2,
+                width: DATE_LABEL_WIDTH,
+              }}
             >
               {text}
             </Text>
           ))}
-          <Crosshair width={plotWidth} height={plotHeight} points={points} getReading={getReading} />
+          <Crosshair
+            width={width}
+            plotWidth={plotWidth}
+            height={plotHeight}
+            points={points}
+            getReading={getReading}
+          />
         </>
       )}
     </View>

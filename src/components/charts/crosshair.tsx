@@ -12,17 +12,18 @@ const HOLD_DURATION_MS = 200;
 export type CrosshairReading = { y: number; title: string; rows: { label: string; value: string }[] };
 
 type CrosshairProps<Point> = {
-  /** Width of the plot. The overlay also covers the value axis to its right. */
+  /** The plot and the value axis to its right. */
   width: number;
+  plotWidth: number;
   height: number;
   points: Point[];
   getReading: (point: Point) => CrosshairReading;
 };
 
 /** An overlay that owns the selection, so that a drag re-renders nothing of the chart below it. */
-export function Crosshair<Point>({ width, height, points, getReading }: CrosshairProps<Point>) {
+export function Crosshair<Point>({ width, plotWidth, height, points, getReading }: CrosshairProps<Point>) {
   const [touchX, setTouchX] = useState<number | null>(null);
-  const index = touchX === null ? -1 : getPointIndex(touchX, points.length, width);
+  const index = touchX === null ? -1 : getPointIndex(touchX, points.length, plotWidth);
   const point = points[index];
 
   useEffect(() => {
@@ -40,21 +41,28 @@ export function Crosshair<Point>({ width, height, points, getReading }: Crosshai
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={{ position: 'absolute', left: 0, right: 0, height }}>
+      <View collapsable={false} style={{ position: 'absolute', width, height }}>
         {point && (
-          <CrosshairMarks x={getPointX(index, points.length, width)} width={width} {...getReading(point)} />
+          <CrosshairMarks
+            x={getPointX(index, points.length, plotWidth)}
+            width={width}
+            plotWidth={plotWidth}
+            {...getReading(point)}
+          />
         )}
       </View>
     </GestureDetector>
   );
 }
 
-function CrosshairMarks({ x, y, width, title, rows }: CrosshairReading & { x: number; width: number }) {
+type CrosshairMarksProps = CrosshairReading & { x: number; width: number; plotWidth: number };
+
+function CrosshairMarks({ x, y, width, plotWidth, title, rows }: CrosshairMarksProps) {
   const isTooltipLeft = x > width / 2;
   return (
     <>
       <View className="absolute inset-y-0 w-px bg-textMuted" style={{ left: x - 0.5 }} />
-      <View className="absolute h-px bg-textMuted/50" style={{ top: y - 0.5, width }} />
+      <View className="absolute h-px bg-textMuted/50" style={{ top: y - 0.5, width: plotWidth }} />
       <View
         className="absolute h-3 w-3 rounded-full border-2 border-surface bg-textPrimary"
         style={{ left: x - 6, top: y - 6 }}

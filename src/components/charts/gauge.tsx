@@ -11,7 +11,7 @@ import { VALUE_TIMING } from '@/theme/motion';
 import { buildArcPath, getArcPoint } from './paths';
 
 const WIDTH = 252;
-const HEIGHT = 160;
+const HEIGHT = 166;
 const CENTER = { x: WIDTH / 2, y: 138 };
 const RADIUS = 110;
 const STROKE_WIDTH = 14;
@@ -38,10 +38,10 @@ export function Gauge({ segments, ticks, endLabels, position, valueText, zoneLab
       {ticks.map((tick) => (
         <GaugeLabel key={tick.text} text={tick.text} {...getArcPoint(tick.position, RADIUS + 20)} />
       ))}
-      <GaugeLabel text={endLabels[0]} x={-RADIUS} y={15} />
-      <GaugeLabel text={endLabels[1]} x={RADIUS} y={15} />
+      <GaugeLabel text={endLabels[0]} x={-RADIUS} y={20} />
+      <GaugeLabel text={endLabels[1]} x={RADIUS} y={20} />
       <GaugeMarker position={position} />
-      <View className="absolute inset-x-0 bottom-[18px] items-center">
+      <View className="absolute inset-x-0 bottom-6 items-center">
         <Text variant="gauge">{valueText}</Text>
         <Text variant="cardTitle" color={zoneColor} maxFontSizeMultiplier={1.3}>
           {zoneLabel}
@@ -54,7 +54,7 @@ export function Gauge({ segments, ticks, endLabels, position, valueText, zoneLab
 export function GaugeSkeleton() {
   return (
     <GaugeFrame segments={[{ start: 0, end: 1, color: 'surfaceElevated', isActive: true }]}>
-      <Skeleton className="absolute bottom-11 h-10 w-[72px] self-center" />
+      <Skeleton className="absolute bottom-12 h-10 w-[72px] self-center" />
     </GaugeFrame>
   );
 }

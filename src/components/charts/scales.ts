@@ -3,8 +3,8 @@ import { formatMarketDate, formatMarketMonth } from '@/format/date';
 export type Range = { min: number; max: number };
 export type AxisLabel = { text: string; offset: number };
 
-const TARGET_TICK_COUNT = 5;
-const MIN_DATE_LABEL_SPACING = 36;
+const TARGET_TICK_COUNT = 6;
+const MIN_DATE_LABEL_SPACING = 28;
 
 export function getRange(values: number[]): Range {
   return { min: Math.min(...values), max: Math.max(...values) };
@@ -60,7 +60,7 @@ export function getDateLabels(dates: string[], width: number): AxisLabel[] {
 
   const labels: AxisLabel[] = [];
   for (const { date, index } of labelledPoints) {
-    const offset = Math.max(MIN_DATE_LABEL_SPACING / 2, getPointX(index, dates.length, width));
+    const offset = getPointX(index, dates.length, width);
     const previousOffset = labels.at(-1)?.offset ?? -Infinity;
     if (offset - previousOffset >= MIN_DATE_LABEL_SPACING) labels.push({ text: formatLabel(date), offset });
   }

@@ -33,17 +33,16 @@ const SYMBOLS = {
   shield: ['shield', 'shield'],
   signOut: ['rectangle.portrait.and.arrow.right', 'logout'],
   sparkles: ['sparkles', 'auto_awesome'],
-  star: ['star', 'star'],
   trash: ['trash', 'delete'],
   trendDown: ['chart.line.downtrend.xyaxis', 'trending_down'],
   trendUp: ['chart.line.uptrend.xyaxis', 'trending_up'],
   warning: ['exclamationmark.triangle', 'warning'],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
-// The bundled Material Symbols font has outlines only.
-const FILLED_STAR_PATH = 'M12 3.4l2.6 5.7 6.2.6-4.7 4.2 1.4 6.1-5.5-3.2-5.5 3.2 1.4-6.1-4.7-4.2 6.2-.6z';
+// The bundled Material Symbols font has outlines only, so both states of the star are drawn.
+const STAR_PATH = 'M12 2.8l2.9 6 6.5.9-4.7 4.6 1.1 6.5-5.8-3.1-5.8 3.1 1.1-6.5-4.7-4.6 6.5-.9z';
 
-export type IconName = keyof typeof SYMBOLS | 'starFilled';
+export type IconName = keyof typeof SYMBOLS | 'star' | 'starFilled';
 
 type IconProps = { name: IconName; size?: number; color?: ColorName };
 
@@ -54,13 +53,13 @@ export function Icon({ name, size = 22, color = 'textMuted' }: IconProps) {
   const symbolSize = Platform.OS === 'android' ? size / PixelRatio.getFontScale() : size;
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      {name === 'starFilled' ? (
+      {name === 'star' || name === 'starFilled' ? (
         <Svg width={size} height={size} viewBox="0 0 24 24">
           <Path
-            d={FILLED_STAR_PATH}
-            fill={tintColor}
+            d={STAR_PATH}
+            fill={name === 'star' ? 'none' : tintColor}
             stroke={tintColor}
-            strokeWidth={1.5}
+            strokeWidth={1.9}
             strokeLinejoin="round"
           />
         </Svg>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 
 import type { OpinionResponse, Rating } from '@/api/types';
@@ -15,11 +16,18 @@ const MAX_FITTED_COLUMN_COUNT = 3;
 const FITTED_COLUMN_WIDTH = 80;
 const SCROLLING_COLUMN_WIDTH = 100;
 
+const MAX_SINGLE_LINE_NAME_LENGTH = 10;
+const NAME_LINE_HEIGHT = 17;
+
 const COLUMN_CLASSES = 'grow gap-1.5 rounded-inner px-2 py-2.5';
 
 export function ModelColumns({ opinions }: { opinions: OpinionResponse[] }) {
   const { fontScale } = useWindowDimensions();
   const baseWidth = opinions.length > MAX_FITTED_COLUMN_COUNT ? SCROLLING_COLUMN_WIDTH : FITTED_COLUMN_WIDTH;
+  // One long name gives every column a second line, so that the rating scales stay level.
+  const hasLongName = opinions.some(({ modelName }) => modelName.length > MAX_SINGLE_LINE_NAME_LENGTH);
+  const nameLineCount = hasLongName ? 2 : 1;
+
   return (
     <ScrollView
       horizontal
@@ -30,14 +38,28 @@ export function ModelColumns({ opinions }: { opinions: OpinionResponse[] }) {
     >
       {opinions.map((opinion) => (
         <View key={opinion.id} className="grow" style={{ width: baseWidth * fontScale }}>
-          <ModelColumn opinion={opinion} />
+          <ModelColumn
+            opinion={opinion}
+            heading={
+              <Text
+                variant="caption"
+                weight="semibold"
+                color="textSecondary"
+                numberOfLines={nameLineCount}
+                style={{ minHeight: nameLineCount * NAME_LINE_HEIGHT * fontScale }}
+              >
+                {opinion.modelName}
+              </Text>
+            }
+          />
         </View>
       ))}
     </ScrollView>
   );
 }
 
-function ModelColumn({ opinion: { modelName, rating, confidence } }: { opinion: OpinionResponse }) {
+function ModelColumn({ opinion, heading }: { opinion: OpinionResponse; heading: ReactNode }) {
+  const { modelName, rating, confidence } = opinion;
   const openPaywall = useOpenPaywall();
 
   if (!rating) {
@@ -46,9 +68,7 @@ function ModelColumn({ opinion: { modelName, rating, confidence } }: { opinion: 
         accessible
         className={`${COLUMN_CLASSES} justify-between border border-dashed border-progressTrack`}
       >
-        <Text variant="caption" weight="semibold" numberOfLines={2}>
-          {modelName}
-        </Text>
+        {heading}
         <Text variant="axis">Unavailable this run</Text>
       </View>
     );
@@ -62,7 +82,8 @@ function ModelColumn({ opinion: { modelName, rating, confidence } }: { opinion: 
         onPress={() => openPaywall('rationale')}
         className={`${COLUMN_CLASSES} bg-surfaceElevated`}
       >
-        <ModelRating modelName={modelName} rating={rating} />
+        {heading}
+        <ModelRating rating={rating} />
         <View className="flex-row flex-wrap items-center gap-x-1">
           <Icon name="lock" size={13} />
           <Text variant="axis">Confidence</Text>
@@ -78,20 +99,18 @@ function ModelColumn({ opinion: { modelName, rating, confidence } }: { opinion: 
       aria-label={`${description}, ${confidence}% confident`}
       className={`${COLUMN_CLASSES} bg-surfaceElevated`}
     >
-      <ModelRating modelName={modelName} rating={rating} />
+      {heading}
+      <ModelRating rating={rating} />
       <ProgressBar percent={confidence} color="modelAccent" />
       <Text variant="axis">{`${confidence}% confident`}</Text>
     </View>
   );
 }
 
-function ModelRating({ modelName, rating }: { modelName: string; rating: Rating }) {
+function ModelRating({ rating }: { rating: Rating }) {
   const color = RATING_COLORS[rating];
   return (
     <View className="grow gap-1.5">
-      <Text variant="caption" weight="semibold" color="textSecondary" numberOfLines={1}>
-        {modelName}
-      </Text>
       <View className="h-3 flex-row items-center gap-0.5">
         {RATING_SCALE.map((step) => (
           <View

@@ -43,11 +43,13 @@ export function OpinionCard({ analysis, opinions, asOf, onExplain }: OpinionCard
         />
         <IndexGauge definition={AI_OPINION_INDEX} values={analysis} />
       </Pressable>
-      <View accessible className="-mt-1 flex-row flex-wrap justify-center gap-x-2">
-        <Text weight="semibold" color="textPrimary" className="text-center">
+      <View accessible className="-mt-2 items-center">
+        <Text variant="rowTitle" weight="semibold" className="text-center">
           {describeAgreement(analysis)}
         </Text>
-        <Text color="textMuted">next 5 trading days</Text>
+        <Text variant="caption" className="text-center">
+          Outlook for the next 5 trading days
+        </Text>
       </View>
       <ModelColumns opinions={opinions} />
       {failedCount > 0 && (

@@ -14,7 +14,7 @@ const MAX_RECENT_ASSET_COUNT = 8;
 
 // Only ids are stored, so that a row never shows the price and rating of the day it was viewed as current.
 const RECENT_ASSET_IDS = defineStoredValue({
-  name: 'recent-asset-ids',
+  name: 'recentAssetIds',
   scope: 'untilSignOut',
   schema: z.array(z.string()),
   defaultValue: [],

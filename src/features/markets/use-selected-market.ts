@@ -6,7 +6,7 @@ import type { MarketResponse } from '@/api/types';
 import { defineStoredValue, useStoredValue } from '@/storage/stored-value';
 
 const LAST_MARKET_ID = defineStoredValue({
-  name: 'last-market-id',
+  name: 'lastMarketId',
   scope: 'device',
   schema: z.string().nullable(),
   defaultValue: null,
@@ -19,13 +19,15 @@ export function useSelectedMarket(
   const { marketId: linkedMarketId } = useLocalSearchParams<{ marketId?: string }>();
   const [lastMarketId, setLastMarketId] = useStoredValue(LAST_MARKET_ID);
 
-  // The parameter is consumed, so that it does not override the user's next choice.
   useEffect(() => {
-    if (!linkedMarketId) return;
-    void setLastMarketId(linkedMarketId);
-    router.setParams({ marketId: undefined });
+    if (linkedMarketId) void setLastMarketId(linkedMarketId);
   }, [linkedMarketId, setLastMarketId]);
 
+  function selectMarket(marketId: string): void {
+    void setLastMarketId(marketId);
+    if (linkedMarketId) router.setParams({ marketId: undefined });
+  }
+
   const selectedMarketId = linkedMarketId ?? lastMarketId;
-  return [markets.find((market) => market.id === selectedMarketId) ?? markets[0], setLastMarketId];
+  return [markets.find((market) => market.id === selectedMarketId) ?? markets[0], selectMarket];
 }
