@@ -60,7 +60,9 @@ export function AlertList({ alerts, query }: AlertListProps) {
 
 function NextPageFooter({ query }: Pick<AlertListProps, 'query'>) {
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label="Loading older alerts" color={colors.accent} className="h-11" />;
+    return (
+      <ActivityIndicator accessibilityLabel="Loading older alerts" color={colors.accent} className="h-11" />
+    );
   }
   return (
     <View className="items-center">
