@@ -64,7 +64,7 @@ interface ChoiceProps<Value extends string> {
 
 function Choice<Value extends string>({ title, labels, value, onChange }: ChoiceProps<Value>) {
   return (
-    <View className="-mx-4 gap-1">
+    <View className="-ml-4 -mr-5 gap-1">
       <SectionLabel className="px-4">{title}</SectionLabel>
       <PillSelector
         label={title}

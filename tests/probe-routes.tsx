@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { Slot, useLocalSearchParams } from 'expo-router';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { useApiClient } from '@/api/api-client-context';
 import { useQueryState } from '@/api/query-state';
@@ -8,6 +8,7 @@ import * as rootLayout from '@/app/_layout';
 import * as notFoundRoute from '@/app/+not-found';
 import * as callbackRoute from '@/app/auth/callback';
 import * as signInRoute from '@/app/sign-in';
+import { Button } from '@/components/ui/button';
 import { useSession } from '@/features/auth/session-context';
 import { usePostSignInAction, useRequestSignIn } from '@/features/auth/use-request-sign-in';
 
@@ -27,7 +28,7 @@ function HomeProbe() {
       <Text>Home of {userId ?? 'guest'}</Text>
       <Text>{status === 'content' ? data.text.trim() : status}</Text>
       {offlineSince !== null && <Text>offline</Text>}
-      <Button title="Sign out" onPress={signOut} />
+      <Button label="Sign out" onPress={signOut} />
     </>
   );
 }
@@ -39,7 +40,7 @@ function AssetProbe() {
   return (
     <>
       <Text>Asset {assetId}</Text>
-      <Button title="Restore" onPress={() => requestSignIn({ type: 'restore' })} />
+      <Button label="Restore" onPress={() => requestSignIn({ type: 'restore' })} />
     </>
   );
 }
@@ -53,7 +54,7 @@ export function renderProbeApp(url?: string, options?: Parameters<typeof renderR
     'sign-in': signInRoute,
     '(tabs)/_layout': () => <Slot />,
     '(tabs)/index': HomeProbe,
-    'assets/[assetId]': AssetProbe,
+    'asset/[assetId]': AssetProbe,
     paywall: () => null,
   };
   return renderRoutes(routes, url, options);

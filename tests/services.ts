@@ -1,6 +1,8 @@
 import type { Services } from '@/services/context';
 import type { TokenStore } from '@/services/token-store';
 
+import { createFakePush } from '../dev/push.fake';
+import { createBillingMock } from './billing';
 import { stubServer } from './stub-server';
 
 export function createMemoryTokenStore(): TokenStore {
@@ -16,6 +18,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
   return {
     apiUrl: stubServer.url,
     tokenStore: createMemoryTokenStore(),
+    push: createFakePush(),
+    billing: createBillingMock(),
     AdBanner: () => null,
     ...overrides,
   };

@@ -2,7 +2,9 @@ import { buildAccount } from '@tests/builders';
 import { renderWithProviders } from '@tests/render-app';
 import { setOnline, stubServer } from '@tests/stub-server';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
+
+import { Button } from '@/components/ui/button';
 
 import { useAccount, useIsSubscriber, useUpdateAccount } from './use-account';
 
@@ -14,7 +16,7 @@ function AccountProbe() {
       <Text>{useIsSubscriber() ? 'subscriber' : 'not a subscriber'}</Text>
       {account && <Text>{account.digestEnabled ? 'digest on' : 'digest off'}</Text>}
       {isError && <Text>save failed</Text>}
-      <Button title="Enable digest" onPress={() => mutate({ digestEnabled: true })} />
+      <Button label="Enable digest" onPress={() => mutate({ digestEnabled: true })} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { router, useGlobalSearchParams, usePathname, type Href } from 'expo-router';
+import { router, useGlobalSearchParams, useSegments, type Href } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 
@@ -27,7 +27,8 @@ export const SIGN_IN_ORIGIN = defineStoredValue({
 
 export function useOpenSignIn(): (reason?: SignInReason) => void {
   const storedOrigin = useStoredValueHandle(SIGN_IN_ORIGIN);
-  const pathname = usePathname();
+  // The route's pattern, such as /asset/[assetId]; `params` holds its values.
+  const pathname = `/${useSegments().join('/')}`;
   const params = useGlobalSearchParams();
 
   return (reason) => {

@@ -8,7 +8,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { deriveCodeChallenge } from './pkce';
 
-const ORIGIN = '/assets/asset-aapl';
+const ORIGIN = '/asset/asset-aapl';
 
 function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -95,7 +95,7 @@ describe('a completed sign-in', () => {
 });
 
 test('only the screen in focus receives the action', async () => {
-  await renderProbeApp('/assets/asset-msft');
+  await renderProbeApp('/asset/asset-msft');
   act(() => router.push(ORIGIN));
   pressButton('Restore');
   redirectBrowser();

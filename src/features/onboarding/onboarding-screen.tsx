@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card, CardHeader } from '@/components/ui/card';
@@ -26,30 +26,37 @@ const BENEFITS: { icon: IconName; title: string; description: string }[] = [
   },
 ];
 
+// Below this window height the introduction is shortened, to keep the disclaimer and its button in view.
+const MIN_FULL_LAYOUT_HEIGHT = 740;
+
 export function OnboardingScreen({ onAccept }: { onAccept: () => void }) {
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   return (
     <Screen hasBottomInset>
-      {/* The button scrolls with the disclaimer, so it cannot be reached before the text has been on screen. */}
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow p-4">
-        <View className="grow justify-center gap-8 pb-8 pt-2">
+        <View className={`grow justify-center ${isCompact ? 'gap-4 pb-4' : 'gap-8 pb-8'}`}>
           <View className="items-center">
-            <Logo size={88} />
-            <Text role="heading" variant="screenTitle" className="mt-4">
+            <Logo size={isCompact ? 56 : 88} />
+            <Text role="heading" variant="screenTitle" className={isCompact ? 'mt-2' : 'mt-4'}>
               Polyvane
             </Text>
-            <Text variant="lead" className="mt-2 text-center">
-              One chart, several AI models,{'\n'}one clear reading after every close.
-            </Text>
+            {!isCompact && (
+              <Text variant="lead" className="mt-2 text-center">
+                One chart, several AI models,{'\n'}one clear reading after every close.
+              </Text>
+            )}
           </View>
-          <View className="gap-5 px-2">
+          <View className={isCompact ? 'max-w-full gap-2 self-center' : 'gap-5 px-2'}>
             {BENEFITS.map(({ icon, title, description }) => (
               <View key={title} accessible className="flex-row items-center gap-3.5">
                 <IconTile name={icon} />
-                <View className="flex-1">
+                <View className="shrink">
                   <Text variant="rowTitle">{title}</Text>
-                  <Text variant="label" weight="regular">
-                    {description}
-                  </Text>
+                  {!isCompact && (
+                    <Text variant="label" weight="regular">
+                      {description}
+                    </Text>
+                  )}
                 </View>
               </View>
             ))}

@@ -26,7 +26,7 @@ test('accepting the disclaimer opens Home', async () => {
   expect(await screen.findByText('Home of guest')).toBeOnTheScreen();
 });
 
-test.each(['/assets/asset-aapl', '/sign-in', '/auth/callback?code=a&state=b', '/unknown'])(
+test.each(['/asset/asset-aapl', '/sign-in', '/auth/callback?code=a&state=b', '/unknown'])(
   'the link %s does not bypass the disclaimer',
   async (url) => {
     await renderProbeApp(url, { isFirstLaunch: true });
@@ -38,7 +38,7 @@ test.each(['/assets/asset-aapl', '/sign-in', '/auth/callback?code=a&state=b', '/
 );
 
 test('the link that launched the app opens after acceptance', async () => {
-  await renderProbeApp('/assets/asset-aapl', { isFirstLaunch: true });
+  await renderProbeApp('/asset/asset-aapl', { isFirstLaunch: true });
 
   acceptDisclaimer();
 
@@ -47,7 +47,7 @@ test('the link that launched the app opens after acceptance', async () => {
 
 test('a link that arrives during Onboarding opens after acceptance', async () => {
   await renderProbeApp('/', { isFirstLaunch: true });
-  act(() => router.navigate('/assets/asset-aapl'));
+  act(() => router.navigate('/asset/asset-aapl'));
 
   acceptDisclaimer();
 

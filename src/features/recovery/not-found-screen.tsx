@@ -11,7 +11,7 @@ export function NotFoundScreen() {
       <EmptyState
         icon="search"
         title="We can't find that page"
-        message="The link may be mistyped or out of date."
+        message="The link you followed may be mistyped or out of date."
         action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
       />
     </Screen>
