@@ -5,7 +5,7 @@ export const DISCLAIMER_TEXT =
 
 export function DisclaimerFooter() {
   return (
-    <Text variant="caption" className="px-4 pt-1 text-center">
+    <Text variant="caption" className="max-w-[320px] self-center pt-1 text-center">
       For information only, not investment advice. AI models can be wrong. Decisions are yours.
     </Text>
   );

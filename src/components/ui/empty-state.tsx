@@ -28,7 +28,7 @@ export function EmptyState({ icon, iconColor = 'accent', title, message, action 
       >
         <Icon name={icon} size={34} color={iconColor} />
       </View>
-      <Text role="heading" variant="emptyTitle" className="mt-4 text-center">
+      <Text role="heading" variant="emptyTitle" className="mt-4 max-w-[284px] text-center">
         {title}
       </Text>
       {message && (

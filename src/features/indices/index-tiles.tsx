@@ -1,21 +1,19 @@
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 
 import type { IndexValues } from '@/api/types';
 import { Card } from '@/components/ui/card';
 import { Pressable } from '@/components/ui/pressable';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/components/ui/use-is-narrow-layout';
 
 import { CANDLE_INDICES, type IndexDefinition } from './index-definitions';
 import { describeIndex } from './index-text';
 
-const MIN_INLINE_WINDOW_WIDTH = 370;
-
 type IndexTilesProps = { values: IndexValues; onPress: (definition: IndexDefinition) => void };
 
 export function IndexTiles({ values, onPress }: IndexTilesProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isZoneInline = width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <View className="flex-row gap-2">
@@ -32,7 +30,7 @@ export function IndexTiles({ values, onPress }: IndexTilesProps) {
               <Text variant="caption" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
                 {definition.shortTitle}
               </Text>
-              <View className={isZoneInline ? 'flex-row items-baseline gap-1.5' : 'pb-1'}>
+              <View className={isNarrow ? 'pb-1' : 'flex-row items-baseline gap-1.5'}>
                 <Text variant="tileValue">{value}</Text>
                 <Text variant="caption">{zone.label}</Text>
               </View>

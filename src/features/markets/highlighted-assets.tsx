@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { RatingBadge } from '@/components/ui/rating-badge';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/components/ui/use-is-narrow-layout';
 import { useOpenAsset } from '@/features/assets/use-open-asset';
 import { formatAsOf, getSecondaryName } from '@/format/asset';
 import { formatSignedInteger } from '@/format/number';
@@ -33,9 +34,10 @@ export function HighlightedAssets({ marketIndex }: { marketIndex: MarketIndexRes
 
 function HighlightRow({ asset, aiOpinion, previousRating }: HighlightedAsset) {
   const openAsset = useOpenAsset();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Pressable onPress={() => openAsset(asset)} className="flex-row items-center gap-3 py-3">
-      <View className="min-w-[84px] flex-1 gap-0.5">
+      <View className="min-w-[96px] flex-1 gap-0.5">
         <Text variant="rowTitle" numberOfLines={1}>
           {asset.title}
         </Text>
@@ -43,7 +45,11 @@ function HighlightRow({ asset, aiOpinion, previousRating }: HighlightedAsset) {
           {getSecondaryName(asset)}
         </Text>
       </View>
-      <View className="shrink flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
+      <View
+        className={
+          isNarrow ? 'items-end gap-1' : 'shrink flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1'
+        }
+      >
         {previousRating ? (
           <View className="flex-row items-center gap-2">
             <Text variant="caption" aria-label={`from ${RATING_LABELS[previousRating]} to`}>

@@ -2,12 +2,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { useQueryState } from '@/api/query-state';
+import { Card } from '@/components/ui/card';
 import { ErrorState } from '@/components/ui/error-state';
 import { PillSelector } from '@/components/ui/pill-selector';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { ChartCardSkeleton, GaugeCardSkeleton, IndexTilesSkeleton } from '@/features/indices/index-skeletons';
+import { GaugeCardSkeleton, IndexTilesSkeleton } from '@/features/indices/index-skeletons';
 import { AdSlot } from '@/features/subscription/ad-slot';
 
 import { AnalysisPending } from './analysis-pending';
@@ -72,7 +73,12 @@ function HomeSkeleton() {
     <SkeletonGroup className="gap-3">
       <GaugeCardSkeleton />
       <IndexTilesSkeleton />
-      <ChartCardSkeleton />
+      <Card className="gap-3">
+        <Skeleton className="h-[18px] w-36" />
+        <Skeleton className="h-8 w-44" />
+        <Skeleton className="h-2" />
+        <Skeleton className="h-3.5" />
+      </Card>
     </SkeletonGroup>
   );
 }

@@ -9,14 +9,17 @@ export function describeAnalysisTime({ analysedAt, asOf }: MarketIndexResponse):
   return asOf ? `${analysisTime} · ${formatAsOf(asOf)}` : analysisTime;
 }
 
-/** Returns each direction's share in whole percent. Rounding the running total makes the shares add up to 100. */
+/** Returns each direction's share in whole percent. */
 export function getDirectionPercentages(ratingCounts: RatingCount[]): Record<Direction, number> {
   const counts = { bearish: 0, neutral: 0, bullish: 0 };
   for (const { rating, assetCount } of ratingCounts) counts[RATING_DIRECTIONS[rating]] += assetCount;
 
   const totalCount = counts.bearish + counts.neutral + counts.bullish;
   if (totalCount === 0) return counts;
-  const bearish = Math.round((100 * counts.bearish) / totalCount);
-  const notBullish = Math.round((100 * (counts.bearish + counts.neutral)) / totalCount);
-  return { bearish, neutral: notBullish - bearish, bullish: 100 - notBullish };
+  const getPercent = (count: number) => Math.round((100 * count) / totalCount);
+  return {
+    bearish: getPercent(counts.bearish),
+    neutral: getPercent(counts.neutral),
+    bullish: getPercent(counts.bullish),
+  };
 }

@@ -6,6 +6,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { PriceChange } from '@/components/ui/price-change';
 import { RatingBadge } from '@/components/ui/rating-badge';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/components/ui/use-is-narrow-layout';
 import { useOpenAsset } from '@/features/assets/use-open-asset';
 import { formatAsOf, getSecondaryName } from '@/format/asset';
 import { formatPrice } from '@/format/price';
@@ -15,6 +16,7 @@ export type RowAsset = RatedAsset & { matchedName?: string | null };
 
 export function AssetRow({ asset }: { asset: RowAsset }) {
   const openAsset = useOpenAsset();
+  const isNarrow = useIsNarrowLayout();
   const name =
     asset.matchedName && asset.matchedName !== asset.title ? asset.matchedName : getSecondaryName(asset);
 
@@ -25,11 +27,11 @@ export function AssetRow({ asset }: { asset: RowAsset }) {
 
   return (
     <Pressable onPress={handlePress} className="gap-1 py-3">
-      <View className="flex-row items-center gap-3">
-        <Text variant="rowTitle" numberOfLines={1} className="max-w-[55%]">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <Text variant="rowTitle" numberOfLines={1} className="shrink">
           {asset.title}
         </Text>
-        <View className="flex-1 flex-row flex-wrap items-baseline justify-end gap-x-2.5">
+        <View className="grow flex-row items-baseline justify-end gap-x-2.5">
           <Text variant="rowTitle" weight="semibold" isTabular>
             {formatPrice(asset.lastClose, asset.currency)}
           </Text>
@@ -38,12 +40,12 @@ export function AssetRow({ asset }: { asset: RowAsset }) {
       </View>
       <View className="flex-row items-center gap-2">
         {/* The name is truncated before the market, which tells one coin's rows apart. */}
-        <View className="flex-1 flex-row">
+        <View className={isNarrow ? 'flex-1' : 'flex-1 flex-row'}>
           <Text variant="caption" numberOfLines={1} className="shrink">
             {name}
           </Text>
-          <Text variant="caption" numberOfLines={1} className="max-w-[75%] shrink-0">
-            {`\u00A0· ${asset.marketName}`}
+          <Text variant="caption" numberOfLines={1} className="shrink-0">
+            {isNarrow ? asset.marketName : `\u00A0· ${asset.marketName}`}
           </Text>
         </View>
         {asset.listed ? <RatingBadge rating={asset.rating} /> : <Badge label="No longer listed" />}
