@@ -34,7 +34,7 @@ export class App {
   }
 
   async openAssetLink(ticker: string): Promise<void> {
-    await this.page.goto(`/assets/${await findAssetId(ticker)}`);
+    await this.page.goto(`/asset/${await findAssetId(ticker)}`);
   }
 
   async openAsset(ticker: string): Promise<void> {
