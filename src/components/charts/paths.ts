@@ -20,7 +20,7 @@ function buildBar(centerX: number, width: number, firstY: number, secondY: numbe
   return `M${left} ${top}H${right}v${formatCoordinate(height)}H${left}Z`;
 }
 
-export type CandleLayout = {
+type CandleLayout = {
   width: number;
   getPriceY: (price: number) => number;
   volumeBottom: number;

@@ -12,7 +12,7 @@ const VARIANTS = {
   link: { className: '', labelColor: 'accent' },
 } satisfies Record<string, { className: string; labelColor: ColorName }>;
 
-export type ButtonProps = {
+type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

@@ -13,7 +13,7 @@ type ScreenHeaderProps = {
   offlineSince?: number | null;
 };
 
-export function ScreenHeader({ title, subtitle, action, offlineSince }: ScreenHeaderProps) {
+function ScreenHeader({ title, subtitle, action, offlineSince }: ScreenHeaderProps) {
   return (
     <View className="gap-3 px-4 pb-3 pt-3">
       <View className="flex-row items-center gap-3">

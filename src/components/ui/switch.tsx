@@ -13,7 +13,10 @@ export type SwitchProps = {
 export function Switch({ label, ...props }: SwitchProps) {
   return (
     <NativeSwitch
-      aria-label={label}
+      // Unlike View, Switch does not translate aria-* props for the native side.
+      accessible
+      accessibilityLabel={label}
+      accessibilityState={{ checked: props.value, disabled: props.disabled }}
       hitSlop={8}
       trackColor={{ false: colors.progressTrack, true: colors.accent }}
       thumbColor={colors.textPrimary}

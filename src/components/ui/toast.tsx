@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { Text } from './text';
 
-export type Toast = { message: string; action?: { label: string; onPress: () => void } };
+type Toast = { message: string; action?: { label: string; onPress: () => void } };
 
 const TOAST_DURATION_MS = 6000;
 const TAB_BAR_CLEARANCE = 72;

@@ -9,7 +9,7 @@ import {
   type IndexZone,
 } from './index-scales';
 
-export type IndexReading = { value: number; zone: IndexZone };
+type IndexReading = { value: number; zone: IndexZone };
 
 export type IndexDefinition<Values = IndexValues> = {
   /** The index's segment in the Index Detail route. */

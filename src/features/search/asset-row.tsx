@@ -31,7 +31,7 @@ export function AssetRow({ asset }: { asset: RowAsset }) {
         <Text variant="rowTitle" numberOfLines={1} className="shrink">
           {asset.title}
         </Text>
-        <View className="grow flex-row items-baseline justify-end gap-x-2.5">
+        <View className="shrink grow flex-row flex-wrap items-baseline justify-end gap-x-2.5">
           <Text variant="rowTitle" weight="semibold" isTabular>
             {formatPrice(asset.lastClose, asset.currency)}
           </Text>

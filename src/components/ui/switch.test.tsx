@@ -1,0 +1,11 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { Switch } from './switch';
+
+test('the native switch receives its label and state', () => {
+  render(<Switch label="Push notifications" value onValueChange={jest.fn()} />);
+  expect(screen.getByRole('switch', { checked: true })).toHaveProp(
+    'accessibilityLabel',
+    'Push notifications',
+  );
+});
