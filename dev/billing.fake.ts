@@ -8,8 +8,7 @@ import {
   type StoreTransaction,
 } from '@/services/billing';
 
-export const FAKE_BILLING_OUTCOMES = ['succeed', 'cancel', 'fail', 'pending', 'unreachable'] as const;
-export type FakeBillingOutcome = (typeof FAKE_BILLING_OUTCOMES)[number];
+export type FakeBillingOutcome = 'succeed' | 'cancel' | 'fail' | 'pending' | 'unreachable';
 
 export interface FakeBilling extends Billing {
   getOutcome(): FakeBillingOutcome;

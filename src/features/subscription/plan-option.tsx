@@ -1,16 +1,15 @@
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/components/ui/use-is-narrow-layout';
 import type { Plan } from '@/services/billing';
 
 import { formatMonthlyEquivalent } from './plan-pricing';
 
 const PLAN_TITLES: Record<Plan['period'], string> = { month: 'Monthly', year: 'Yearly' };
-// Below this width the period moves under the price, which leaves room for the saving beside the title.
-const MIN_INLINE_PERIOD_WIDTH = 375;
 
 interface PlanOptionProps {
   plan: Plan;
@@ -21,8 +20,7 @@ interface PlanOptionProps {
 }
 
 export function PlanOption({ plan, savingPercent, isSelected, disabled, onSelect }: PlanOptionProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isPeriodInline = width / fontScale >= MIN_INLINE_PERIOD_WIDTH;
+  const isPeriodInline = !useIsNarrowLayout();
   const title = PLAN_TITLES[plan.period];
   const saving = savingPercent > 0 ? `Save ${savingPercent}%` : null;
   // Border and padding add up to the same width in both states, so selecting moves nothing.
