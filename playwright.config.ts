@@ -27,6 +27,10 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: chromiumPath },
   },
+  projects: [
+    { name: 'acceptance', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: '*.screenshots.ts', use: { deviceScaleFactor: 2 } },
+  ],
   webServer: [
     {
       command: `.venv/bin/python -m tests.e2e_server ${API_PORT}`,

@@ -1,0 +1,32 @@
+import { expect, test } from './support/app';
+
+// Long enough for the gauges and bars to ease to their values.
+const ANIMATION_DURATION_MS = 1500;
+
+test('capture the screenshots of the README', async ({ app, page }) => {
+  async function captureScreen(name: string): Promise<void> {
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({ path: `docs/screenshots/${name}.png` });
+  }
+
+  await app.launch();
+  await app.getButton(/demo/i).click();
+  await app.getButton(/^Sign in as a subscriber/).click();
+  await expect(app.getText('Advertisement')).toBeHidden();
+  await page.reload();
+
+  await expect(app.getText('Fear & Greed')).toBeVisible();
+  await captureScreen('home');
+
+  await app.openTab('Watchlist');
+  await expect(app.getButton(/^AAPL/)).toBeVisible();
+  await captureScreen('watchlist');
+
+  await app.openTab('Alerts');
+  await expect(app.getButton('Mark all read')).toBeVisible();
+  await captureScreen('alerts');
+
+  await app.openAsset('NVDA');
+  await expect(app.getText('What each model sees')).toBeVisible();
+  await captureScreen('asset');
+});
