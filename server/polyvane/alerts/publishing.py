@@ -12,6 +12,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     any_,
+    bindparam,
     case,
     exists,
     func,
@@ -31,8 +32,16 @@ from polyvane.assets.tables import Asset
 from polyvane.push.outbox import build_push_insert
 from polyvane.ratings import RATING_DIRECTIONS
 from polyvane.watchlist.limits import is_watch_item_unpaused
-from polyvane.watchlist.lock import lock_watchlists_for_publishing
+from polyvane.watchlist.lock import lock_watch_items_for_publishing
 from polyvane.watchlist.tables import WatchItem
+
+later_run = aliased(AnalysisRun)
+SELECT_RUN = select(
+    AnalysisRun.market_id,
+    exists()
+    .where(later_run.market_id == AnalysisRun.market_id, later_run.date > AnalysisRun.date)
+    .label("has_later_run"),
+).where(AnalysisRun.id == bindparam("run_id"))
 
 
 async def create_run_alerts(
@@ -45,13 +54,14 @@ async def create_run_alerts(
 ) -> None:
     """Create the alerts of `run_id` in its publishing transaction, after its analyses are inserted.
 
-    `asset_ids` are the assets whose analysis this transaction inserted. Watchlist edits wait from this
-    call until the commit.
+    `asset_ids` are the assets whose analysis this transaction inserted. Edits of the market's watch items
+    wait from this call until the commit.
     """
-    await lock_watchlists_for_publishing(connection)
+    run = (await connection.execute(SELECT_RUN, {"run_id": run_id})).one()
+    await lock_watch_items_for_publishing(connection, run.market_id)
     # The digest gets the lower id, so that the inbox lists the direction changes above it.
-    if include_digest:
-        await create_digest_alerts(connection, run_id, now)
+    if include_digest and not run.has_later_run:
+        await create_digest_alerts(connection, run_id, run.market_id, now)
     await create_direction_alerts(connection, run_id, asset_ids, now)
 
 
@@ -72,17 +82,10 @@ async def create_direction_alerts(
     await connection.execute(build_push_insert(new_alerts, now).add_cte(updated_baselines))
 
 
-async def create_digest_alerts(connection: AsyncConnection, run_id: int, now: datetime) -> None:
-    """Create the `results_ready` records, unless the market has a later run than `run_id`."""
-    later_run = aliased(AnalysisRun)
-    has_later_run = exists().where(
-        later_run.market_id == AnalysisRun.market_id, later_run.date > AnalysisRun.date
-    )
-    market_id = await connection.scalar(
-        select(AnalysisRun.market_id).where(AnalysisRun.id == run_id, ~has_later_run)
-    )
-    if market_id is None:
-        return
+async def create_digest_alerts(
+    connection: AsyncConnection, run_id: int, market_id: str, now: datetime
+) -> None:
+    """Create a `results_ready` record for each watcher of `market_id` who has the digest on."""
     watcher_ids = select(WatchItem.user_id).join(Asset).where(Asset.market_id == market_id)
     records = lock_users(
         select(User.id.label("user_id")).where(User.digest_enabled, User.id.in_(watcher_ids))

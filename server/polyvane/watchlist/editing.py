@@ -1,8 +1,9 @@
 """Replaces a user's watchlist, within its version and the tier's limit."""
 
 from collections import Counter
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from http import HTTPStatus
+from typing import NamedTuple
 
 from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
@@ -13,9 +14,16 @@ from polyvane.api.errors import ApiError
 from polyvane.assets.rows import select_rated_assets
 from polyvane.assets.tables import Asset
 from polyvane.ratings import Rating
-from polyvane.watchlist.lock import lock_watchlists_for_editing
-from polyvane.watchlist.schemas import WatchlistEntry, WatchlistUpdate
+from polyvane.watchlist.lock import lock_watch_items_for_editing
+from polyvane.watchlist.schemas import WatchlistUpdate
 from polyvane.watchlist.tables import WatchItem
+
+
+class ItemSettings(NamedTuple):
+    """The columns of a `WatchItem` that its owner edits."""
+
+    position: int
+    alert_on: bool
 
 
 async def replace_watchlist(
@@ -24,11 +32,14 @@ async def replace_watchlist(
     """Store `watchlist`, or raise `ApiError`, after which the caller must roll back."""
     asset_ids = [entry.asset_id for entry in watchlist.items]
     require_distinct_assets(asset_ids)
-    await lock_watchlists_for_editing(connection)
     await increment_version(connection, user_id, watchlist.version)
 
-    stored_ids = await connection.scalars(select(WatchItem.asset_id).where(WatchItem.user_id == user_id))
-    added_ids = set(asset_ids) - set(stored_ids)
+    stored_items = await load_items(connection, user_id)
+    new_items = {
+        entry.asset_id: ItemSettings(position, entry.alert_on)
+        for position, entry in enumerate(watchlist.items)
+    }
+    added_ids = new_items.keys() - stored_items.keys()
     # A list that a lapsed subscription left over the limit can still be reordered and shortened.
     if added_ids and len(asset_ids) > limit:
         raise ApiError(
@@ -36,8 +47,17 @@ async def replace_watchlist(
             "watchlist_limit",
             f"The list adds an asset and has item_count={len(asset_ids)}, above limit={limit}.",
         )
+
+    # Only these rows are written, so an edit never waits for a run in the market of another row.
+    removed_ids = stored_items.keys() - new_items.keys()
+    changed_items = dict(new_items.items() - stored_items.items())
+    await lock_watch_items_for_editing(connection, [*removed_ids, *changed_items])
     baselines = await load_baselines(connection, added_ids)
-    await store_entries(connection, user_id, watchlist.items, baselines)
+    await connection.execute(
+        delete(WatchItem).where(WatchItem.user_id == user_id, WatchItem.asset_id.in_(removed_ids))
+    )
+    if changed_items:
+        await store_items(connection, user_id, changed_items, baselines)
 
 
 def require_distinct_assets(asset_ids: Sequence[str]) -> None:
@@ -63,6 +83,11 @@ async def increment_version(connection: AsyncConnection, user_id: str, base_vers
         )
 
 
+async def load_items(connection: AsyncConnection, user_id: str) -> dict[str, ItemSettings]:
+    rows = await connection.execute(select(WatchItem).where(WatchItem.user_id == user_id))
+    return {row.asset_id: ItemSettings(row.position, row.alert_on) for row in rows}
+
+
 async def load_baselines(connection: AsyncConnection, asset_ids: Collection[str]) -> dict[str, Rating | None]:
     """Return the rating that the first alert of each newly starred asset will be compared with."""
     rows = await connection.execute(select_rated_assets().where(Asset.id.in_(asset_ids)))
@@ -73,19 +98,13 @@ async def load_baselines(connection: AsyncConnection, asset_ids: Collection[str]
     return baselines
 
 
-async def store_entries(
+async def store_items(
     connection: AsyncConnection,
     user_id: str,
-    entries: Sequence[WatchlistEntry],
-    baselines: dict[str, Rating | None],
+    items: Mapping[str, ItemSettings],
+    baselines: Mapping[str, Rating | None],
 ) -> None:
-    """Write `entries` in order. A row that already exists keeps its `last_notified_rating`."""
-    asset_ids = [entry.asset_id for entry in entries]
-    await connection.execute(
-        delete(WatchItem).where(WatchItem.user_id == user_id, WatchItem.asset_id.not_in(asset_ids))
-    )
-    if not entries:
-        return
+    """Write `items`, which are keyed by asset id. A row that exists keeps its `last_notified_rating`."""
     statement = insert(WatchItem)
     upsert = statement.on_conflict_do_update(
         index_elements=[WatchItem.user_id, WatchItem.asset_id],
@@ -94,11 +113,10 @@ async def store_entries(
     rows = [
         {
             "user_id": user_id,
-            "asset_id": entry.asset_id,
-            "position": position,
-            "alert_on": entry.alert_on,
-            "last_notified_rating": baselines.get(entry.asset_id),
+            "asset_id": asset_id,
+            "last_notified_rating": baselines.get(asset_id),
+            **settings._asdict(),
         }
-        for position, entry in enumerate(entries)
+        for asset_id, settings in items.items()
     ]
     await connection.execute(upsert, rows)

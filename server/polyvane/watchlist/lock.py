@@ -1,24 +1,35 @@
-"""The lock that orders watchlist edits and the publishing of alerts.
+"""The locks, one per market, that order watchlist edits and the publishing of alerts.
 
-Without it, an asset starred during publishing would keep the superseded rating as its baseline, and an
+Without them, an asset starred during publishing would keep the superseded rating as its baseline, and an
 edit and a run that update the same rows in different orders would deadlock.
 """
 
-from sqlalchemy import BigInteger, func, literal, select
+from collections.abc import Collection
+
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-WATCHLIST_LOCK_KEY = literal(int.from_bytes(b"watching"), BigInteger)
+from polyvane.assets.tables import Asset
 
 # A waiting request holds a pooled connection, so it answers 503 instead, and the app replays the edit.
 EDIT_LOCK_TIMEOUT = "3s"
 
 
-async def lock_watchlists_for_publishing(connection: AsyncConnection) -> None:
-    """Wait for the edits in progress, and block new ones until the transaction ends."""
-    await connection.execute(select(func.pg_advisory_xact_lock(WATCHLIST_LOCK_KEY)))
+def get_lock_key(market_id: str) -> ColumnElement[int]:
+    return func.hashtextextended(f"watch_items/{market_id}", 0)
 
 
-async def lock_watchlists_for_editing(connection: AsyncConnection) -> None:
-    """Wait for a run that is publishing. Edits do not block each other."""
+async def lock_watch_items_for_publishing(connection: AsyncConnection, market_id: str) -> None:
+    """Wait for the edits in progress in `market_id`, and block new ones until the transaction ends."""
+    await connection.execute(select(func.pg_advisory_xact_lock(get_lock_key(market_id))))
+
+
+async def lock_watch_items_for_editing(connection: AsyncConnection, asset_ids: Collection[str]) -> None:
+    """Wait for the runs that are publishing in the markets of `asset_ids`. Edits do not block each other."""
     await connection.execute(select(func.set_config("lock_timeout", EDIT_LOCK_TIMEOUT, True)))
-    await connection.execute(select(func.pg_advisory_xact_lock_shared(WATCHLIST_LOCK_KEY)))
+    # Every edit takes its locks in the same order, which rules out a deadlock.
+    market_ids = await connection.scalars(
+        select(Asset.market_id).where(Asset.id.in_(asset_ids)).distinct().order_by(Asset.market_id)
+    )
+    for market_id in market_ids:
+        await connection.execute(select(func.pg_advisory_xact_lock_shared(get_lock_key(market_id))))

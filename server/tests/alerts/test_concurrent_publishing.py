@@ -104,6 +104,30 @@ async def test_reorder_during_publishing_keeps_the_new_baseline(scenario, factor
     assert await scenario.get_baseline(asset_id) == "BE"
 
 
+async def test_star_in_another_market_does_not_wait_for_publishing(scenario, factory, engine, asset_id):
+    await factory.create_market("KR")
+    korean_id = await factory.create_asset("005930", market_id="KR")
+    headers = await scenario.create_watcher(asset_id)
+    run_id = await scenario.create_run()
+
+    async with engine.begin() as connection:
+        await scenario.publish_on(connection, run_id, {asset_id: "BE"})
+        response = await scenario.put_watchlist(headers, [asset_id, korean_id])
+
+    assert response.status_code == 200
+
+
+async def test_removal_of_a_star_waits_for_publishing(scenario, engine, asset_id):
+    headers = await scenario.create_watcher(asset_id)
+    run_id = await scenario.create_run()
+
+    async with engine.begin() as connection:
+        await scenario.publish_on(connection, run_id, {asset_id: "BE"})
+        removing = await scenario.start_blocked(scenario.put_watchlist(headers, []))
+
+    assert (await removing).json()["items"] == []
+
+
 async def test_edit_that_waits_too_long_for_publishing_gets_503(
     scenario, factory, engine, asset_id, monkeypatch
 ):
