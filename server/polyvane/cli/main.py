@@ -2,19 +2,25 @@
 
 from collections.abc import Callable
 from functools import wraps
-from typing import ParamSpec
+from importlib import import_module
+from typing import Any, ParamSpec
 
 import typer
+from typer.core import TyperGroup
 
-from polyvane.cli.check_config import check_config
-from polyvane.cli.delete_account import delete_account
 from polyvane.cli.failures import EXPECTED_ERRORS, describe_error
-from polyvane.cli.list_runs import list_runs
-from polyvane.cli.migrate import migrate
 from polyvane.cli.output import print_error
-from polyvane.cli.run_analysis import run_analysis
-from polyvane.cli.run_worker import run_worker
-from polyvane.cli.serve import serve
+
+# The command `list-runs` is the function `list_runs` of the module `polyvane.cli.list_runs`.
+COMMAND_NAMES = [
+    "migrate",
+    "serve",
+    "run-worker",
+    "run-analysis",
+    "list-runs",
+    "check-config",
+    "delete-account",
+]
 
 Parameters = ParamSpec("Parameters")
 
@@ -31,17 +37,31 @@ def exit_on_expected_error(command: Callable[Parameters, None]) -> Callable[Para
     return run_command
 
 
+class LazyCommandGroup(TyperGroup):
+    """Imports only the command that runs. The API's libraries would double the start-up of the others."""
+
+    def list_commands(self, ctx: Any) -> list[str]:
+        return COMMAND_NAMES
+
+    def get_command(self, ctx: Any, cmd_name: str) -> Any:
+        if cmd_name not in COMMAND_NAMES:
+            return None
+        function_name = cmd_name.replace("-", "_")
+        function = getattr(import_module(f"polyvane.cli.{function_name}"), function_name)
+        command_cli = typer.Typer(add_completion=False)
+        command_cli.command()(exit_on_expected_error(function))
+        return typer.main.get_command(command_cli)
+
+
 cli = typer.Typer(
-    help="Operate the Polyvane server. Commands read DATABASE_URL and POLYVANE_CONFIG.",
+    cls=LazyCommandGroup,
     no_args_is_help=True,
     add_completion=False,
     # Typer's tracebacks can print local variables, which include keys.
     pretty_exceptions_enable=False,
 )
-cli.command()(exit_on_expected_error(migrate))
-cli.command()(exit_on_expected_error(serve))
-cli.command()(exit_on_expected_error(run_worker))
-cli.command()(exit_on_expected_error(run_analysis))
-cli.command()(exit_on_expected_error(list_runs))
-cli.command()(exit_on_expected_error(check_config))
-cli.command()(exit_on_expected_error(delete_account))
+
+
+@cli.callback()
+def describe_cli() -> None:
+    """Operate the Polyvane server. Commands read DATABASE_URL and POLYVANE_CONFIG."""

@@ -5,6 +5,7 @@ import signal
 from contextlib import AsyncExitStack
 
 import structlog
+import uvloop
 
 from polyvane.billing.stores import open_stores
 from polyvane.candles.sources import open_candle_source
@@ -49,4 +50,4 @@ def run_worker() -> None:
     """Run the scheduled analyses, push delivery, subscription renewals and clean-up."""
     configure_logging()
     settings = load_settings(Settings)
-    asyncio.run(run_until_signalled(settings.database_url, load_configuration(settings.configuration_path)))
+    uvloop.run(run_until_signalled(settings.database_url, load_configuration(settings.configuration_path)))

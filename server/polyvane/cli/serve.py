@@ -1,11 +1,11 @@
 """`polyvane serve`: the API with its production services."""
 
-import asyncio
 from typing import Annotated
 
 import structlog
 import typer
 import uvicorn
+import uvloop
 
 from polyvane.api.application import ApiServices, create_app
 from polyvane.api.settings import ApiSettings
@@ -29,7 +29,7 @@ def serve(
     configure_logging()
     settings = load_settings(ApiSettings)
     configuration = load_configuration(settings.configuration_path)
-    asyncio.run(serve_api(settings, configuration, host, port))
+    uvloop.run(serve_api(settings, configuration, host, port))
 
 
 async def serve_api(settings: ApiSettings, configuration: Configuration, host: str, port: int) -> None:
