@@ -5,8 +5,25 @@ from enum import StrEnum
 from typing import Any, ClassVar
 
 from sqlalchemy import URL, DateTime, Double, Enum, MetaData, Text, make_url
+from sqlalchemy import exc as sqlalchemy_errors
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
+
+from polyvane.errors import PolyvaneError
+
+# The database is unreachable or refuses work, or no pooled connection became free. A retry can succeed.
+DATABASE_OUTAGE_ERRORS = (sqlalchemy_errors.OperationalError, sqlalchemy_errors.TimeoutError)
+
+# libpq options, which the URL's own override.
+DEFAULT_CONNECTION_OPTIONS = {
+    # psycopg would return bytes from a SQL_ASCII database, which `initdb` creates in the C locale.
+    "client_encoding": "utf8",
+    "connect_timeout": "5",
+    # A connection to a host that stopped responding fails after a minute, not after 2 hours.
+    "keepalives_idle": "30",
+    "keepalives_interval": "10",
+    "tcp_user_timeout": "60000",
+}
 
 
 class Base(DeclarativeBase):
@@ -33,14 +50,25 @@ class Base(DeclarativeBase):
 
 def parse_database_url(database_url: str) -> URL:
     """Parse a `postgresql://` or `postgres://` URL, with its libpq options intact."""
-    return make_url(database_url).set(drivername="postgresql+psycopg")
+    try:
+        url = make_url(database_url)
+    except (sqlalchemy_errors.ArgumentError, ValueError):
+        url = None
+    # The parser's and the resolver's errors would quote the part of a password that they took for an address.
+    if url is None or "@" in (url.host or ""):
+        raise PolyvaneError(
+            "DATABASE_URL must have the form postgresql://user:password@host:port/database, "
+            "with special characters in the password percent-encoded"
+        )
+    return url.set(drivername="postgresql+psycopg", query={**DEFAULT_CONNECTION_OPTIONS, **url.query})
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         parse_database_url(database_url),
-        pool_size=10,
-        max_overflow=10,
+        pool_size=20,
+        # An overflow connection would be opened and closed again on every burst of requests.
+        max_overflow=0,
         # Replaces the connections that a database restart closed.
         pool_pre_ping=True,
         # Error messages reach the logs, and parameters include push tokens and account ids.

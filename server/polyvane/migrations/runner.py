@@ -4,6 +4,7 @@ from alembic import command
 from alembic.config import Config
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
+from alembic.util import CommandError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from polyvane.errors import PolyvaneError
@@ -20,7 +21,10 @@ def create_alembic_config() -> Config:
 def migrate_database(database_url: str) -> None:
     config = create_alembic_config()
     config.attributes["database_url"] = database_url
-    command.upgrade(config, "head")
+    try:
+        command.upgrade(config, "head")
+    except CommandError as error:
+        raise PolyvaneError(f"Cannot migrate the schema, which a newer release may own: {error}") from None
 
 
 async def require_current_schema(engine: AsyncEngine) -> None:

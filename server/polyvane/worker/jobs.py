@@ -4,10 +4,10 @@ import asyncio
 from collections.abc import Mapping, Sequence
 from functools import partial
 
+import structlog
 from apscheduler.triggers.interval import IntervalTrigger
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine
-from tenacity import retry, retry_if_exception_type, stop_after_attempt, wait_exponential
+from tenacity import RetryCallState, retry, retry_if_exception_type, stop_after_attempt, wait_exponential
 
 from polyvane.auth.cleanup import delete_expired_sign_in_data
 from polyvane.billing.renewals import refresh_subscriptions
@@ -15,6 +15,7 @@ from polyvane.billing.stores import Stores
 from polyvane.candles.source import CandleSource
 from polyvane.clock import Clock
 from polyvane.configuration.markets import MarketDefinition
+from polyvane.database import DATABASE_OUTAGE_ERRORS
 from polyvane.opinions.chat_model import ChatModel
 from polyvane.push.delivery import delete_expired_pushes, deliver_due_pushes
 from polyvane.push.sender import PushSender
@@ -23,13 +24,26 @@ from polyvane.worker.market_check import check_market
 from polyvane.worker.schedule import create_check_trigger
 from polyvane.worker.scheduler import Job
 
+logger = structlog.get_logger(__name__)
+
 # A check holds one pooled connection for its lock and needs more for its work.
 MAX_CONCURRENT_CHECK_COUNT = 6
+
+
+def log_interrupted_check(retry_state: RetryCallState) -> None:
+    market, _ = retry_state.args
+    logger.error(
+        "database_unavailable",
+        job=f"check_market/{market.id}",
+        retry_delay_seconds=retry_state.upcoming_sleep,
+    )
+
 
 # A run that a database restart interrupts resumes within seconds, not at the next check. The delays
 # double from 2 seconds to a minute and add up to about 5 minutes.
 retry_while_database_is_unavailable = retry(
-    retry=retry_if_exception_type(OperationalError),
+    retry=retry_if_exception_type(DATABASE_OUTAGE_ERRORS),
+    before_sleep=log_interrupted_check,
     wait=wait_exponential(multiplier=2, max=60),
     stop=stop_after_attempt(10),
     reraise=True,

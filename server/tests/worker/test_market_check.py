@@ -2,6 +2,7 @@ import asyncio
 from datetime import timedelta
 
 import pytest
+from structlog.testing import capture_logs
 
 from polyvane.candles.source import CandleSourceError
 from polyvane.opinions.failures import ModelCallError
@@ -169,7 +170,9 @@ async def test_the_job_resumes_a_run_whose_database_connection_ended(scenario):
     await scenario.wait_for_opinions(1)
 
     await terminate_lock_connection(scenario.factory)
-    blocked_reply.release()
-    await job_task
+    with capture_logs() as logs:
+        blocked_reply.release()
+        await job_task
 
+    assert (logs[0]["event"], logs[0]["job"]) == ("database_unavailable", "check_market/US")
     assert await list_run_outcomes(scenario) == [(TRADING_DATE, "done", 2)]
