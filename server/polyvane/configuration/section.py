@@ -18,5 +18,15 @@ def resolve_path(path: Path, info: ValidationInfo) -> Path:
     return base_directory / path
 
 
+def reject_control_characters(text: str) -> str:
+    if any(character < " " for character in text):
+        raise ValueError("must not contain control characters")
+    return text
+
+
 ResolvedPath = Annotated[Path, AfterValidator(resolve_path)]
-DisplayName = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=60)]
+DisplayName = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=60),
+    AfterValidator(reject_control_characters),
+]

@@ -32,6 +32,7 @@ def require_text_encoding(encoding: str) -> str:
 
 ResolvedUri = Annotated[str, AfterValidator(resolve_uri)]
 TextEncoding = Annotated[str, AfterValidator(require_text_encoding)]
+RequestRate = Annotated[float, Field(gt=0, allow_inf_nan=False)]
 
 
 class CsvSourceConfiguration(ConfigurationSection):
@@ -44,7 +45,7 @@ class CsvSourceConfiguration(ConfigurationSection):
     date_format: str | None = None
     decimal_separator: Literal[".", ","] | None = None
     # Applies to URLs only.
-    max_requests_per_second: float = Field(default=10, gt=0)
+    max_requests_per_second: RequestRate = 10
 
     @field_validator("candle_uri_template")
     @classmethod
@@ -65,7 +66,7 @@ class ExchangeSourceConfiguration(ConfigurationSection):
     type: Literal["upbit", "bithumb", "okx", "binance"]
     base_url: HttpUrl | None = None
     # The default is just below the exchange's limit. Lower it when other programs share the IP address.
-    max_requests_per_second: float | None = Field(default=None, gt=0)
+    max_requests_per_second: RequestRate | None = None
 
 
 SourceConfiguration = Annotated[
