@@ -14,6 +14,7 @@ from polyvane.alerts.router import router as alerts_router
 from polyvane.api.body_limit import BodyLimitMiddleware
 from polyvane.api.errors import add_error_handlers, describe_errors
 from polyvane.api.health import router as health_router
+from polyvane.api.request_timeout import RequestTimeoutMiddleware
 from polyvane.api.response_cache import ResponseCache
 from polyvane.assets.router import router as assets_router
 from polyvane.auth.dependencies import get_viewer
@@ -48,7 +49,13 @@ def create_app(services: ApiServices) -> FastAPI:
     app = FastAPI(
         title="Polyvane API",
         version=version("polyvane"),
-        responses=describe_errors(HTTPStatus.UNPROCESSABLE_ENTITY, HTTPStatus.SERVICE_UNAVAILABLE),
+        description="The market, asset and search routes serve guests, and also accept a bearer token.",
+        responses=describe_errors(
+            HTTPStatus.BAD_REQUEST,
+            HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+            HTTPStatus.UNPROCESSABLE_ENTITY,
+            HTTPStatus.SERVICE_UNAVAILABLE,
+        ),
         generate_unique_id_function=lambda route: route.name,
         # The interactive pages would load their scripts from a third party.
         docs=None,
@@ -66,7 +73,9 @@ def create_app(services: ApiServices) -> FastAPI:
 
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(GZipMiddleware)
+    app.add_middleware(RequestTimeoutMiddleware)
+    # The default level, 9, costs a tenth of a watchlist request.
+    app.add_middleware(GZipMiddleware, compresslevel=1)
 
     app.include_router(health_router)
     for router in (

@@ -7,10 +7,10 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
 
 from polyvane.api.schemas import ErrorResponse
+from polyvane.database import DATABASE_OUTAGE_ERRORS
 
 logger = structlog.get_logger()
 
@@ -55,10 +55,18 @@ def add_error_handlers(app: FastAPI) -> None:
         )
         return build_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", detail)
 
-    @app.exception_handler(sqlalchemy_errors.OperationalError)
-    @app.exception_handler(sqlalchemy_errors.TimeoutError)
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+        # Starlette raises the error again after the response, and uvicorn logs its traceback.
+        return build_error_response(
+            HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", "The request failed unexpectedly."
+        )
+
     async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
         logger.error("database_unavailable", error=str(error))
         return build_error_response(
             HTTPStatus.SERVICE_UNAVAILABLE, "database_unavailable", "The database is unavailable."
         )
+
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_outage)

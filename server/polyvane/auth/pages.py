@@ -10,10 +10,10 @@ import structlog
 from fastapi import Request, Response
 from fastapi.responses import HTMLResponse
 from fastapi.routing import APIRoute
-from sqlalchemy import exc as sqlalchemy_errors
 
 from polyvane.auth.codes import CODE_LENGTH, CODE_LIFETIME
 from polyvane.auth.sign_in_requests import SignInRequest
+from polyvane.database import DATABASE_OUTAGE_ERRORS
 from polyvane.rendering import build_page_response, render_template
 
 logger = structlog.get_logger(__name__)
@@ -58,6 +58,10 @@ class SignInPage:
         return build_page_response(html, status, form_targets=["'self'", redirect_scheme])
 
 
+def render_unavailable_page() -> HTMLResponse:
+    return build_page_response(render_template("sign_in/unavailable.html"), HTTPStatus.SERVICE_UNAVAILABLE)
+
+
 class SignInPageRoute(APIRoute):
     """Answers a failure with a page, because a person reads the response and not the app."""
 
@@ -69,9 +73,8 @@ class SignInPageRoute(APIRoute):
                 return await handle_request(request)
             except InvalidSignInLinkError:
                 return build_page_response(render_template("sign_in/expired.html"), HTTPStatus.BAD_REQUEST)
-            except (sqlalchemy_errors.OperationalError, sqlalchemy_errors.TimeoutError) as error:
+            except DATABASE_OUTAGE_ERRORS as error:
                 logger.error("database_unavailable", error=str(error))
-                html = render_template("sign_in/unavailable.html")
-                return build_page_response(html, HTTPStatus.SERVICE_UNAVAILABLE)
+                return render_unavailable_page()
 
         return handle_request_or_render_error

@@ -43,6 +43,18 @@ async def test_unknown_route_answers_with_code_and_detail(client):
     assert (await client.get("/unknown")).json() == {"code": "not_found", "detail": "Not Found"}
 
 
+async def test_unexpected_error_answers_with_code_and_detail(api_services):
+    def fail_to_read_clock():
+        raise KeyError("defect")
+
+    app = create_app(replace(api_services, clock=fail_to_read_clock))
+    transport = httpx2.ASGITransport(app, raise_app_exceptions=False)
+    async with httpx2.AsyncClient(transport=transport, base_url="https://api.example.com") as client:
+        response = await client.get("/markets", headers={"Authorization": "Bearer any"})
+
+    assert (response.status_code, response.json()["code"]) == (500, "internal_error")
+
+
 async def test_body_over_64_kb_is_refused(client):
     response = await client.post("/auth/start", json={"state": "x" * 70_000})
 
