@@ -44,7 +44,7 @@ def create_chat_app(reply_delay_seconds: float = 0) -> Starlette:
 
 
 def serve_demo_models(port: int = 8080, reply_delay_seconds: float = 0) -> None:
-    uvicorn.run(create_chat_app(reply_delay_seconds), host="127.0.0.1", port=port, access_log=False)
+    uvicorn.run(create_chat_app(reply_delay_seconds), host="127.0.0.1", port=port, log_level="warning")
 
 
 if __name__ == "__main__":
