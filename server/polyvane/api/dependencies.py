@@ -18,6 +18,11 @@ async def get_engine(request: Request) -> AsyncEngine:
     return engine
 
 
+async def get_read_engine(request: Request) -> AsyncEngine:
+    engine: AsyncEngine = request.app.state.autocommit_engine
+    return engine
+
+
 async def begin_transaction(request: Request) -> AsyncIterator[AsyncConnection]:
     async with request.app.state.engine.begin() as connection:
         yield connection
@@ -32,6 +37,9 @@ Now = Annotated[datetime, Depends(get_now)]
 
 # For a handler that commits more than once, or calls another service between its queries.
 Engine = Annotated[AsyncEngine, Depends(get_engine)]
+
+# For a handler that waits for a cache, and must hold no connection meanwhile.
+ReadEngine = Annotated[AsyncEngine, Depends(get_read_engine)]
 
 # The "function" scope commits before the response is sent, so a failed commit is never reported as success.
 Transaction = Annotated[AsyncConnection, Depends(begin_transaction, scope="function")]

@@ -19,19 +19,16 @@ from polyvane.assets.schemas import (
 from polyvane.assets.tables import Asset
 from polyvane.billing.entitlement import Tier
 from polyvane.candles.queries import load_candle_windows
-from polyvane.markets.tables import Market
 from polyvane.opinions.tables import ModelOpinion
 
 CHART_CANDLE_COUNT = 120
 HISTORY_DAY_COUNT = 90
 
-SELECT_MARKET_REVISION = select(Market.revision).join(Asset).where(Asset.id == bindparam("asset_id"))
 SELECT_RATED_ASSET = select_rated_assets().where(Asset.id == bindparam("asset_id"))
 
 
-async def find_asset_revision(connection: AsyncConnection, asset_id: str) -> int | None:
-    """Return the revision of the asset's market, or None for an unknown `asset_id`."""
-    return await connection.scalar(SELECT_MARKET_REVISION, {"asset_id": asset_id})
+async def has_asset(connection: AsyncConnection, asset_id: str) -> bool:
+    return await connection.scalar(select(Asset.id).where(Asset.id == asset_id)) is not None
 
 
 async def load_asset_detail(

@@ -7,32 +7,28 @@ from polyvane.api.dependencies import ReadConnection
 from polyvane.api.errors import ApiError, describe_errors
 from polyvane.api.response_cache import get_cached_response
 from polyvane.api.schemas import Identifier
-from polyvane.assets.queries import find_asset_revision, list_asset_history, load_asset_detail
+from polyvane.assets.queries import has_asset, list_asset_history, load_asset_detail
 from polyvane.assets.schemas import AssetDetailResponse, IndexValues
 from polyvane.auth.dependencies import Viewer, get_tier, require_subscriber
 
 router = APIRouter(prefix="/assets", tags=["assets"], responses=describe_errors(HTTPStatus.NOT_FOUND))
 
 
-async def require_asset_revision(connection: AsyncConnection, asset_id: str) -> int:
-    revision = await find_asset_revision(connection, asset_id)
-    if revision is None:
+async def require_asset(connection: AsyncConnection, asset_id: str) -> None:
+    if not await has_asset(connection, asset_id):
         raise ApiError(HTTPStatus.NOT_FOUND, "unknown_asset", f"No asset has asset_id={asset_id!r}.")
-    return revision
 
 
 @router.get("/{asset_id}", response_model=AssetDetailResponse)
-async def get_asset(
-    request: Request, asset_id: Identifier, viewer: Viewer, connection: ReadConnection
-) -> Response:
+async def get_asset(request: Request, asset_id: Identifier, viewer: Viewer) -> Response:
     """Return the asset with its candles and current analysis, without the fields that the tier locks."""
     tier = get_tier(viewer)
-    revision = await require_asset_revision(connection, asset_id)
-    return await get_cached_response(
-        request,
-        key=("asset", asset_id, tier, revision),
-        load_model=lambda: load_asset_detail(connection, asset_id, tier, request.app.state.model_names),
-    )
+
+    async def load_model(connection: AsyncConnection) -> AssetDetailResponse:
+        await require_asset(connection, asset_id)
+        return await load_asset_detail(connection, asset_id, tier, request.app.state.model_names)
+
+    return await get_cached_response(request, key=("asset", asset_id, tier), load_model=load_model)
 
 
 @router.get(
@@ -42,5 +38,5 @@ async def get_asset(
 )
 async def get_asset_history(asset_id: Identifier, connection: ReadConnection) -> list[IndexValues]:
     """Return 90 days of the asset's indices, oldest first."""
-    await require_asset_revision(connection, asset_id)
+    await require_asset(connection, asset_id)
     return await list_asset_history(connection, asset_id)

@@ -2,7 +2,7 @@ from collections import Counter
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import Row, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from polyvane.analysis.tables import AssetAnalysis, MarketIndex
@@ -23,16 +23,14 @@ from polyvane.ratings import Rating, is_direction_change
 MAX_CHANGED_ASSET_COUNT = 20
 MAX_STRONGEST_ASSET_COUNT = 5
 
-SELECT_REVISION = select(Market.revision).where(Market.id == bindparam("market_id"))
-
 
 async def list_active_markets(connection: AsyncConnection) -> list[MarketResponse]:
     rows = await connection.execute(select(Market).where(Market.active).order_by(Market.position))
     return [MarketResponse(**row._asdict() | {"close_time": f"{row.close_time:%H:%M}"}) for row in rows]
 
 
-async def find_market_revision(connection: AsyncConnection, market_id: str) -> int | None:
-    return await connection.scalar(SELECT_REVISION, {"market_id": market_id})
+async def has_market(connection: AsyncConnection, market_id: str) -> bool:
+    return await connection.scalar(select(Market.id).where(Market.id == market_id)) is not None
 
 
 async def load_market_index(connection: AsyncConnection, market_id: str) -> MarketIndexResponse | None:

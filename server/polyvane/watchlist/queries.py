@@ -44,7 +44,8 @@ async def load_watchlist(connection: AsyncConnection, user_id: str, limit: int) 
         }
         for row in rows
     ]
-    return WatchlistResponse.model_validate({"version": version or 0, "limit": limit, "items": items})
+    values = {"version": version or 0, "limit": limit, "items": items}
+    return WatchlistResponse.model_validate(values, by_alias=False, by_name=True)
 
 
 async def list_watched_asset_ids(connection: AsyncConnection, market_id: str, now: datetime) -> list[str]:
