@@ -26,6 +26,8 @@ async def lock_market(engine: AsyncEngine, market_id: str) -> AsyncIterator[Asyn
         if not await connection.scalar(select(func.pg_try_advisory_lock(lock_key))):
             raise MarketBusyError(f"Another process is running market_id={market_id!r}; try again later")
         try:
+            # By default PostgreSQL keeps the session of a host that lost power, and its lock, for 2 hours.
+            await connection.execute(select(func.set_config("tcp_keepalives_idle", "60", False)))
             await connection.commit()
             yield connection
         finally:

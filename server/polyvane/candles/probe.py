@@ -1,6 +1,7 @@
 """Checks for a new trading day with a few requests."""
 
 import datetime
+from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -23,14 +24,24 @@ async def fetch_newest_candle_date(
     """
     async with engine.connect() as connection:
         symbols = await list_liquid_symbols(connection, market.id, MAX_CANDIDATE_COUNT)
-    if not symbols:
-        symbols = [asset.symbol for asset in await source.list_assets()][:MAX_CANDIDATE_COUNT]
-    if not symbols:
-        raise CandleSourceError(f"The listing of market_id={market.id!r} is empty")
+    return await probe_symbols(source, symbols or await list_symbols(source), through_date=through_date)
 
+
+async def list_symbols(source: CandleSource) -> list[str]:
+    symbols = [asset.symbol for asset in await source.list_assets()]
+    if not symbols:
+        raise CandleSourceError("The listing is empty")
+    return symbols
+
+
+async def probe_symbols(
+    source: CandleSource, symbols: Sequence[str], *, through_date: datetime.date
+) -> datetime.date | None:
+    """Return the newest candle date among the first of `symbols` that `source` has candles for."""
+    candidates = symbols[:MAX_CANDIDATE_COUNT]
     dates: list[datetime.date] = []
     errors: list[CandleSourceError] = []
-    for symbol in symbols:
+    for symbol in candidates:
         try:
             candles = await source.fetch_candles(symbol, through_date=through_date, candle_count=1)
         except SourceUnavailableError:
@@ -42,6 +53,6 @@ async def fetch_newest_candle_date(
             dates.append(candles[-1].date)
         if len(dates) == PROBE_ASSET_COUNT:
             break
-    if len(errors) == len(symbols):
+    if len(errors) == len(candidates):
         raise errors[0]
     return max(dates, default=None)

@@ -7,7 +7,8 @@ from datetime import date, timedelta
 import typer
 
 from polyvane.billing.stores import open_stores
-from polyvane.candles.source import Candle, CandleSourceError
+from polyvane.candles.probe import list_symbols, probe_symbols
+from polyvane.candles.source import Candle
 from polyvane.candles.sources import open_candle_source
 from polyvane.cli.failures import EXPECTED_ERRORS, describe_error
 from polyvane.cli.output import print_text
@@ -49,12 +50,10 @@ async def check_database(database_url: str) -> str:
 async def check_source(market: MarketConfiguration) -> str:
     through_date = get_latest_closed_date(market, get_utc_now())
     async with open_candle_source(market.source) as source:
-        assets = await source.list_assets()
-        if not assets:
-            raise CandleSourceError("the listing is empty")
-        candles = await source.fetch_candles(assets[0].symbol, through_date=through_date, candle_count=1)
-    newest_candle = f"a candle of {candles[-1].date}" if candles else "no closed candle yet"
-    return f"{len(assets):,} listed, and {assets[0].ticker} has {newest_candle}"
+        symbols = await list_symbols(source)
+        newest_date = await probe_symbols(source, symbols, through_date=through_date)
+    newest_candle = f"a candle of {newest_date}" if newest_date else "no closed candle yet"
+    return f"{len(symbols):,} listed, with {newest_candle}"
 
 
 async def check_model(configuration: ModelConfiguration) -> str:

@@ -7,8 +7,10 @@ from datetime import datetime, timedelta
 
 import structlog
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
+from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_exponential
 
 from polyvane.clock import Clock
+from polyvane.database import DATABASE_OUTAGE_ERRORS
 from polyvane.push.devices import delete_unregistered_device
 from polyvane.push.outbox import (
     CLAIM_DURATION,
@@ -67,8 +69,7 @@ async def drain_platform(engine: AsyncEngine, platform: Platform, sender: PushSe
 
         results = await asyncio.gather(*(send_push(sender, push) for push in pushes))
         attempts = list(zip(pushes, results, strict=True))
-        async with engine.begin() as connection:
-            await settle_attempts(connection, attempts, clock())
+        await settle_attempts(engine, attempts, clock())
         async with engine.begin() as connection:
             await delete_unregistered_devices(connection, attempts, claimed_at)
         log_failures(platform, results)
@@ -97,7 +98,14 @@ def calculate_retry_delay(attempt_count: int, retry_after: timedelta) -> timedel
     return min(max(delay, retry_after), PUSH_LIFETIME)
 
 
-async def settle_attempts(connection: AsyncConnection, attempts: Sequence[Attempt], now: datetime) -> None:
+# A batch that a database restart left unsettled would be sent again once its claim ends.
+@retry(
+    retry=retry_if_exception_type(DATABASE_OUTAGE_ERRORS),
+    wait=wait_exponential(multiplier=0.1, max=5),
+    stop=stop_after_delay(CLAIM_DURATION / 2),
+    reraise=True,
+)
+async def settle_attempts(engine: AsyncEngine, attempts: Sequence[Attempt], now: datetime) -> None:
     finished_ids = []
     deferred_ids_by_delay = defaultdict(list)
     for push, result in attempts:
@@ -107,9 +115,10 @@ async def settle_attempts(connection: AsyncConnection, attempts: Sequence[Attemp
             )
         else:
             finished_ids.append(push.id)
-    await delete_pushes(connection, QueuedPush.id.in_(finished_ids))
-    for delay, push_ids in deferred_ids_by_delay.items():
-        await reschedule_pushes(connection, push_ids, now + delay)
+    async with engine.begin() as connection:
+        await delete_pushes(connection, QueuedPush.id.in_(finished_ids))
+        for delay, push_ids in deferred_ids_by_delay.items():
+            await reschedule_pushes(connection, push_ids, now + delay)
 
 
 async def delete_unregistered_devices(

@@ -81,6 +81,13 @@ async def test_check_config_reports_every_failure_and_exits_1(deployment):
     )
 
 
+async def test_check_config_accepts_a_source_that_lacks_its_first_listed_asset(deployment):
+    deployment.list_asset("MSFT")
+    (deployment.directory / "AAPL.csv").unlink()
+
+    assert (await deployment.invoke("check-config")).exit_code == 0
+
+
 async def test_check_config_detects_a_truncated_prompt(deployment):
     deployment.chat_server.responses["A"] = build_completion(prompt_token_count=2050)
     [failed_line] = list_failed_lines(await deployment.invoke("check-config"))

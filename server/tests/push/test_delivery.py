@@ -2,6 +2,7 @@ import asyncio
 from datetime import timedelta
 
 import pytest
+from sqlalchemy.exc import OperationalError
 
 from polyvane.alerts.tables import AlertRecord
 from polyvane.push.delivery import (
@@ -10,7 +11,7 @@ from polyvane.push.delivery import (
     delete_expired_pushes,
     deliver_due_pushes,
 )
-from polyvane.push.outbox import CLAIM_DURATION, claim_due_pushes
+from polyvane.push.outbox import CLAIM_DURATION, claim_due_pushes, delete_pushes
 from polyvane.push.sender import PushOutcome, PushResult
 from polyvane.push.tables import Device, Platform, QueuedPush
 from tests.alerts.scenario import RecordingSender
@@ -184,3 +185,17 @@ async def test_cleanup_deletes_expired_pushes_and_no_alert(
 
     assert await factory.count_rows(QueuedPush) == expected_push_count
     assert await factory.count_rows(AlertRecord) == 1
+
+
+async def test_push_sent_before_a_database_outage_leaves_the_outbox(scenario, factory, headers, monkeypatch):
+    outage = OperationalError("DELETE", None, ConnectionError())
+
+    async def fail_once(*arguments):
+        monkeypatch.setattr("polyvane.push.delivery.delete_pushes", delete_pushes)
+        raise outage
+
+    monkeypatch.setattr("polyvane.push.delivery.delete_pushes", fail_once)
+
+    await scenario.deliver()
+
+    assert await factory.count_rows(QueuedPush) == 0
