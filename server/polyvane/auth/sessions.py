@@ -37,7 +37,12 @@ async def create_session(connection: AsyncConnection, user_id: str, token_key: s
     """Return a new session's token, and create the account of `user_id` on its first sign-in."""
     session_id = uuid4()
     expires_at = now + SESSION_LIFETIME
-    await connection.execute(insert(User).values(id=user_id, created_at=now).on_conflict_do_nothing())
+    # Unlike DO NOTHING, the update locks an existing user, so no deletion comes between the two statements.
+    await connection.execute(
+        insert(User)
+        .values(id=user_id, created_at=now)
+        .on_conflict_do_update(index_elements=[User.id], set_={"created_at": User.created_at})
+    )
     await connection.execute(
         insert(UserSession).values(id=session_id, user_id=user_id, expires_at=expires_at)
     )

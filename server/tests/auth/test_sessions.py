@@ -1,9 +1,13 @@
 import jwt
 import pytest
+from sqlalchemy import select
 
+from polyvane.accounts.queries import delete_user
+from polyvane.accounts.tables import User
 from polyvane.auth.cleanup import delete_expired_sign_in_data
 from polyvane.auth.tables import AuthorizationCode, SignInCode, UserSession
 from polyvane.push.tables import Device
+from tests.alerts.scenario import Scenario
 
 
 @pytest.mark.parametrize(("elapsed_days", "expected_status"), [(89, 200), (90, 401)])
@@ -12,6 +16,16 @@ async def test_session_lasts_ninety_days(client, factory, clock, elapsed_days, e
     clock.advance(days=elapsed_days)
 
     assert (await client.get("/account", headers=headers)).status_code == expected_status
+
+
+async def test_sign_in_during_the_deletion_of_its_account_gets_a_new_account(client, engine, factory):
+    await factory.sign_in("user-1")
+    async with engine.begin() as connection:
+        await connection.execute(select(User).with_for_update())
+        sign_in_task = await Scenario(factory, client).start_blocked(factory.sign_in("user-1"))
+        await delete_user(connection, "user-1")
+
+    assert (await client.get("/account", headers=await sign_in_task)).status_code == 200
 
 
 async def test_sign_out_revokes_only_that_session(client, factory):
