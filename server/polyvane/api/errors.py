@@ -14,6 +14,12 @@ from polyvane.database import DATABASE_OUTAGE_ERRORS
 
 logger = structlog.get_logger()
 
+# Python 3.13 renamed these statuses. Error codes and the OpenAPI file must not depend on its version.
+STATUS_PHRASES = {
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "Request Entity Too Large",
+    HTTPStatus.UNPROCESSABLE_ENTITY: "Unprocessable Entity",
+}
+
 
 class ApiError(Exception):
     """A refusal. `code` is stable for clients to branch on, and `detail` is for developers."""
@@ -25,9 +31,16 @@ class ApiError(Exception):
         self.detail = detail
 
 
+def get_status_phrase(status: HTTPStatus) -> str:
+    return STATUS_PHRASES.get(status, status.phrase)
+
+
 def describe_errors(*statuses: HTTPStatus) -> dict[int | str, dict[str, Any]]:
     """Return the `responses` argument that documents `statuses` in the OpenAPI file."""
-    return {status.value: {"model": ErrorResponse} for status in statuses}
+    return {
+        status.value: {"model": ErrorResponse, "description": get_status_phrase(status)}
+        for status in statuses
+    }
 
 
 def build_error_response(status: int, code: str, detail: str) -> JSONResponse:
@@ -42,7 +55,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
-        code = HTTPStatus(error.status_code).name.lower()
+        code = get_status_phrase(HTTPStatus(error.status_code)).lower().replace(" ", "_")
         response = build_error_response(error.status_code, code, error.detail)
         response.headers.update(error.headers or {})
         return response

@@ -30,7 +30,7 @@ async def example_deployment(deployment):
     """Yield `deployment` with the six example markets, on files and loopback exchanges."""
     write_stock_files(deployment.directory / "data/US", "AAPL", "Apple Inc.")
     write_stock_files(deployment.directory / "data/KR", "005930", "Samsung Electronics", "삼성전자")
-    path = Path(deployment.environment["POLYVANE_CONFIG"])
+    path = deployment.directory / "polyvane.toml"
     model_tables, _, _ = path.read_text().partition("[[markets]]")
     _, marker, market_tables = EXAMPLE_PATH.read_text().partition("[[markets]]")
     async with AsyncExitStack() as stack:
