@@ -1,15 +1,17 @@
-import { buildToken } from '@tests/builders';
+import { buildToken, buildWatchlistItem } from '@tests/builders';
 import { renderWithProviders } from '@tests/render-app';
 import { stubServer } from '@tests/stub-server';
 import { fireEvent, screen } from '@testing-library/react-native';
+
+import { WATCHLIST_QUERY_KEY } from '@/features/watchlist/use-watchlist';
 
 import { createFakeBilling } from './billing.fake';
 import { DemoMark } from './demo-mark';
 import { createFakePush } from './push.fake';
 
-async function openMenu() {
+async function openMenu({ isSignedIn = false } = {}) {
   const fakes = { push: createFakePush(), billing: createFakeBilling() };
-  const app = await renderWithProviders(<DemoMark {...fakes} />, { services: fakes });
+  const app = await renderWithProviders(<DemoMark {...fakes} />, { isSignedIn, services: fakes });
   fireEvent.press(screen.getByRole('button', { name: 'Demo menu' }));
   await screen.findByRole('tab', { name: 'Allowed', selected: true });
   return { ...app, ...fakes };
@@ -25,13 +27,46 @@ test('signs in as the ready-made account of the chosen tier', async () => {
   expect(sessionStore.getSession().userId).toBe('subscriber');
 });
 
-test('reports the alerts of the next trading day', async () => {
-  stubServer.setResponse('POST /dev/next-trading-day', { body: { alertCount: 3 } });
-  await openMenu();
+describe('the next trading day', () => {
+  function runNextTradingDay(alertCount: number) {
+    stubServer.setResponse('POST /dev/next-trading-day', ({ token }) => ({
+      body: { alertCount: token ? alertCount : 0 },
+    }));
+    fireEvent.press(screen.getByRole('button', { name: 'Next trading day' }));
+  }
 
-  fireEvent.press(screen.getByRole('button', { name: 'Next trading day' }));
+  test("reports the signed-in user's alerts", async () => {
+    await openMenu({ isSignedIn: true });
 
-  expect(await screen.findByText('New trading day: 3 alerts')).toBeOnTheScreen();
+    runNextTradingDay(3);
+
+    expect(await screen.findByText('New trading day: 3 alerts')).toBeOnTheScreen();
+  });
+
+  test('tells a guest to sign in', async () => {
+    await openMenu();
+
+    runNextTradingDay(0);
+
+    expect(await screen.findByText(/Sign in to get alerts/)).toBeOnTheScreen();
+  });
+
+  test('tells a user with an empty watchlist to star an asset', async () => {
+    await openMenu({ isSignedIn: true });
+
+    runNextTradingDay(0);
+
+    expect(await screen.findByText(/Star an asset to get alerts/)).toBeOnTheScreen();
+  });
+
+  test('tells a user whose assets kept their direction to run another day', async () => {
+    const { queryClient } = await openMenu({ isSignedIn: true });
+    queryClient.setQueryData(WATCHLIST_QUERY_KEY, { version: 1, limit: 5, items: [buildWatchlistItem()] });
+
+    runNextTradingDay(0);
+
+    expect(await screen.findByText(/Run another day/)).toBeOnTheScreen();
+  });
 });
 
 test('names the server when its request fails', async () => {

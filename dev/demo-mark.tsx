@@ -40,7 +40,7 @@ export function DemoMark({ push, billing }: { push: FakePush; billing: FakeBilli
       >
         <Badge label="Demo" color="warning" leading={<Icon name="settings" size={13} color="warning" />} />
         {status && (
-          <Text variant="caption" numberOfLines={1} className="shrink">
+          <Text variant="caption" className="shrink">
             {status}
           </Text>
         )}

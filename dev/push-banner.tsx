@@ -18,6 +18,7 @@ export function PushBanner({ push, apiUrl }: { push: FakePush; apiUrl: string })
 
   useEffect(() => pollDevServerPushes(push, apiUrl), [push, apiUrl]);
   useEffect(() => push.onNotification((next) => setNotifications((queue) => [...queue, next])), [push]);
+  useEffect(() => push.onDismiss(() => setNotifications([])), [push]);
   useEffect(() => {
     if (!notification) return;
     const timeout = setTimeout(() => setNotifications((queue) => queue.slice(1)), BANNER_DURATION_MS);

@@ -21,6 +21,7 @@ export interface FakePush extends Push {
   open(data: PushData): void;
   rotateToken(token: string): void;
   onNotification(listener: (notification: FakeNotification) => void): () => void;
+  onDismiss(listener: () => void): () => void;
 }
 
 function createEmitter<T>() {
@@ -39,6 +40,7 @@ export function createFakePush(initialPermission: PushPermission = 'granted'): F
   const notifications = createEmitter<FakeNotification>();
   const taps = createEmitter<PushData>();
   const tokens = createEmitter<string>();
+  const dismissals = createEmitter<void>();
   let permission = initialPermission;
   let pendingTap: PushData | null = null;
 
@@ -56,6 +58,7 @@ export function createFakePush(initialPermission: PushPermission = 'granted'): F
       pendingTap = null;
       return taps.subscribe(listener);
     },
+    dismissNotifications: async () => dismissals.emit(),
     setPermission(nextPermission) {
       permission = nextPermission;
       focusManager.onFocus();
@@ -69,6 +72,7 @@ export function createFakePush(initialPermission: PushPermission = 'granted'): F
     },
     rotateToken: tokens.emit,
     onNotification: notifications.subscribe,
+    onDismiss: dismissals.subscribe,
   };
 }
 

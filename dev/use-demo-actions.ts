@@ -1,9 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import axios from 'axios';
 
+import { useApiClient } from '@/api/api-client-context';
+import { CONTENT_QUERIES } from '@/api/background-task';
 import type { Tier, TokenResponse } from '@/api/types';
 import { useSession } from '@/features/auth/session-context';
-import { useServices } from '@/services/context';
+import { useWatchlistReader } from '@/features/watchlist/use-watchlist';
+import { formatCount } from '@/format/number';
 
 import type { FakeBilling } from './billing.fake';
 
@@ -12,15 +14,25 @@ const SIGNED_IN_STATUSES: Record<Tier, string> = {
   subscriber: 'Signed in as the subscriber',
 };
 
-/** Calls the dev server's routes without the app's client, whose timeout is shorter than a pipeline run. */
+// With configured models, a run can take minutes.
+const NO_TIMEOUT = { timeout: 0 };
+
 export function useDemoActions(billing: FakeBilling, onActionDone: (status: string) => void) {
-  const { apiUrl } = useServices();
+  const apiClient = useApiClient();
   const session = useSession();
   const queryClient = useQueryClient();
+  const readWatchlist = useWatchlistReader();
+
+  function formatTradingDayStatus(alertCount: number): string {
+    if (session.userId === null) return 'New trading day. Sign in to get alerts.';
+    if (alertCount > 0) return `New trading day: ${formatCount(alertCount, 'alert')}`;
+    if (readWatchlist().items.length === 0) return 'New trading day. Star an asset to get alerts.';
+    return 'No alerts for you today. Run another day.';
+  }
 
   const signIn = useMutation({
     mutationFn: async (tier: Tier) => {
-      const { data } = await axios.post<TokenResponse>(`${apiUrl}/dev/sign-in`, { tier });
+      const { data } = await apiClient.post<TokenResponse>('/dev/sign-in', { tier });
       if (session.userId !== null) await session.signOut();
       // An earlier fake purchase belongs to the previous account.
       await billing.clearPurchase();
@@ -30,10 +42,11 @@ export function useDemoActions(billing: FakeBilling, onActionDone: (status: stri
   });
 
   const runNextTradingDay = useMutation({
-    mutationFn: async () => (await axios.post<{ alertCount: number }>(`${apiUrl}/dev/next-trading-day`)).data,
+    mutationFn: async () =>
+      (await apiClient.post<{ alertCount: number }>('/dev/next-trading-day', undefined, NO_TIMEOUT)).data,
     onSuccess: ({ alertCount }) => {
-      void queryClient.invalidateQueries();
-      onActionDone(`New trading day: ${alertCount} ${alertCount === 1 ? 'alert' : 'alerts'}`);
+      void queryClient.invalidateQueries(CONTENT_QUERIES);
+      onActionDone(formatTradingDayStatus(alertCount));
     },
   });
 

@@ -9,8 +9,9 @@ import * as notFoundRoute from '@/app/+not-found';
 import * as callbackRoute from '@/app/auth/callback';
 import * as signInRoute from '@/app/sign-in';
 import { Button } from '@/components/ui/button';
+import { usePostSignInAction } from '@/features/auth/post-sign-in-action';
 import { useSession } from '@/features/auth/session-context';
-import { usePostSignInAction, useRequestSignIn } from '@/features/auth/use-request-sign-in';
+import { useRequestSignIn } from '@/features/auth/use-request-sign-in';
 
 import { renderRoutes } from './render-app';
 

@@ -2,30 +2,25 @@ import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 
 // Captured before renderRouter installs fake timers, which would drop whatever is scheduled meanwhile.
-const { setTimeout, setInterval, clearTimeout } = globalThis;
-const timers = new Set<NodeJS.Timeout>();
-const intervalCallbacks = new Map<NodeJS.Timeout, () => void>();
-
-function clearTimer(timer: NodeJS.Timeout) {
-  clearTimeout(timer);
-  timers.delete(timer);
-  intervalCallbacks.delete(timer);
-}
+const { setTimeout, clearTimeout } = globalThis;
+const timeouts = new Set<NodeJS.Timeout>();
+const intervalCallbacks = new Map<number, () => void>();
+let lastIntervalId = 0;
 
 timeoutManager.setTimeoutProvider({
   setTimeout(callback, delay) {
-    const timer = setTimeout(callback, delay);
-    timers.add(timer);
-    return timer;
+    const timeout = setTimeout(callback, delay);
+    timeouts.add(timeout);
+    return timeout;
   },
-  setInterval(callback, delay) {
-    const timer = setInterval(callback, delay);
-    timers.add(timer);
-    intervalCallbacks.set(timer, callback);
-    return timer;
+  clearTimeout,
+  // Intervals fire only through runQueryIntervals, so request counts do not depend on a test's duration.
+  setInterval(callback) {
+    lastIntervalId += 1;
+    intervalCallbacks.set(lastIntervalId, callback);
+    return lastIntervalId;
   },
-  clearTimeout: clearTimer,
-  clearInterval: clearTimer,
+  clearInterval: (intervalId) => void intervalCallbacks.delete(intervalId),
 });
 notifyManager.setScheduler((callback) => timeoutManager.setTimeout(callback, 0));
 // Responses arrive outside the test's own act() calls.
@@ -33,7 +28,9 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 
 /** Drops TanStack Query's pending retries, refetches and cache writes. */
 export function clearQueryTimers() {
-  timers.forEach(clearTimer);
+  timeouts.forEach((timeout) => clearTimeout(timeout));
+  timeouts.clear();
+  intervalCallbacks.clear();
 }
 
 /** Fires every `refetchInterval` now. */

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Slot } from 'expo-router';
-import { act, cleanup, renderRouter } from 'expo-router/testing-library';
+import { act, cleanup, renderRouter, waitFor } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
 
 import { ToastProvider } from '@/components/ui/toast';
@@ -8,7 +8,7 @@ import { INSTALL_MARKER } from '@/features/auth/session-store';
 import { DISCLAIMER_ACCEPTED_AT } from '@/features/onboarding/disclaimer-acceptance';
 import type { Services } from '@/services/context';
 import { AppProviders } from '@/startup/app-providers';
-import { restoreAppRuntime } from '@/startup/app-runtime';
+import { restoreAppRuntime, type AppRuntime } from '@/startup/app-runtime';
 import { buildStorageKey, type StoredValueDefinition } from '@/storage/local-store';
 
 import { buildToken } from './builders';
@@ -96,4 +96,9 @@ export function renderWithProviders(element: ReactElement, options: RenderOption
     </ToastProvider>
   );
   return renderRoutes({ _layout: Layout, index: () => element }, '/', options);
+}
+
+/** Waits until no query is fetching and no mutation is pending. */
+export function waitUntilIdle({ queryClient }: Pick<AppRuntime, 'queryClient'>) {
+  return waitFor(() => expect(queryClient.isFetching() + queryClient.isMutating()).toBe(0));
 }

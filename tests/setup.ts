@@ -12,6 +12,8 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+// On Android each symbol loads its font and then sets state, outside the test's act() calls.
+jest.mock('expo-symbols', () => ({ SymbolView: 'SymbolView' }));
 jest.mock('expo-network', () => ({ useNetworkState: jest.requireActual('./network').useNetworkState }));
 jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(),

@@ -66,6 +66,13 @@ export const stubServer = {
   expireToken: (token: string) => void expiredTokens.add(token),
 };
 
+/** A responder that holds its requests until the test calls `resolve`. */
+export function createDeferredResponse() {
+  let resolve: (response: StubResponse) => void;
+  const response = new Promise<StubResponse>((resolveResponse) => (resolve = resolveResponse));
+  return { respond: () => response, resolve };
+}
+
 /** Airplane mode: the phone reports no connection, and every request fails without a response. */
 export function setOnline(isConnected: boolean) {
   act(() => setNetworkState({ isConnected }));

@@ -3,7 +3,7 @@ import { stubServer } from './stub-server';
 
 export const FIVE_TICKERS = ['MSFT', 'NVDA', 'TSLA', 'AMZN', 'META'];
 
-export function buildTickerAsset(ticker: string) {
+function buildTickerAsset(ticker: string) {
   return buildAsset({ id: `asset-${ticker.toLowerCase()}`, ticker, title: ticker, name: `${ticker} Inc.` });
 }
 

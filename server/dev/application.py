@@ -20,8 +20,9 @@ from dev.store import DemoAppStore
 from polyvane.alerts.tables import AlertRecord
 from polyvane.api.application import ApiServices, create_app
 from polyvane.api.errors import ApiError
+from polyvane.auth.dependencies import Viewer
 from polyvane.auth.services import SignInServices
-from polyvane.auth.sessions import create_session
+from polyvane.auth.sessions import Member, create_session
 from polyvane.billing.entitlement import Tier
 from polyvane.billing.stores import Stores
 from polyvane.clock import get_utc_now
@@ -50,9 +51,12 @@ def create_dev_services(
     )
 
 
-async def count_alerts(engine: AsyncEngine) -> int:
+async def count_alerts(engine: AsyncEngine, viewer: Member | None) -> int:
+    if viewer is None:
+        return 0
+    statement = select(func.count()).where(AlertRecord.user_id == viewer.user_id)
     async with engine.connect() as connection:
-        return (await connection.execute(select(func.count()).select_from(AlertRecord))).scalar_one()
+        return (await connection.execute(statement)).scalar_one()
 
 
 def create_dev_router(environment: DevEnvironment, mailer: ConsoleMailer) -> APIRouter:
@@ -68,11 +72,12 @@ def create_dev_router(environment: DevEnvironment, mailer: ConsoleMailer) -> API
             return {"token": await create_session(connection, DEMO_USER_IDS[tier], TOKEN_KEY, get_utc_now())}
 
     @router.post("/next-trading-day")
-    async def advance_trading_day() -> dict[str, int]:
+    async def advance_trading_day(viewer: Viewer) -> dict[str, int]:
+        """Run one more day in every market, and return how many alerts it gave the caller."""
         async with next_day_lock:
-            earlier_alert_count = await count_alerts(engine)
+            earlier_alert_count = await count_alerts(engine, viewer)
             await run_next_trading_day(environment)
-            return {"alertCount": await count_alerts(engine) - earlier_alert_count}
+            return {"alertCount": await count_alerts(engine, viewer) - earlier_alert_count}
 
     @router.post("/pushes/drain")
     async def drain_pushes(

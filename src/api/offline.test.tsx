@@ -2,9 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildToken } from '@tests/builders';
 import { renderProbeApp } from '@tests/probe-routes';
 import { runQueryIntervals } from '@tests/query-timers';
+import { waitUntilIdle } from '@tests/render-app';
 import { readPersistedCache, waitUntilPersisted } from '@tests/storage';
 import { setOnline, stubServer } from '@tests/stub-server';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { CACHE_STORAGE_KEY } from './persisted-cache';
@@ -108,12 +109,12 @@ describe('a failed query recovers', () => {
 
 test('a refused request is not repeated', async () => {
   stubServer.setResponse('GET /probe', { status: 403 });
-  const { queryClient } = await renderProbeApp();
+  const app = await renderProbeApp();
   await screen.findByText('error');
 
   runQueryIntervals();
 
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitUntilIdle(app);
   expect(stubServer.getRequests('GET /probe')).toHaveLength(1);
 });
 

@@ -9,13 +9,15 @@ import {
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
+import { isContentQuery } from './background-task';
+
 export const CACHE_STORAGE_KEY = 'queryCache';
 // Android cannot read an AsyncStorage entry over 2 MB. The margin covers multi-byte characters.
 export const MAX_CACHE_LENGTH = 1_500_000;
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 export interface PersistedCache {
-  /** Drops every query's data, in memory and on disk, and assigns the cache to `userId`. */
+  /** Drops every mutation and every query's data, in memory and on disk, and assigns the cache to `userId`. */
   resetForAccount: (userId: string | null) => Promise<void>;
 }
 
@@ -60,7 +62,9 @@ export async function restorePersistedCache(
     persistQueryClientSubscribe({
       ...buildOptions(ownerId),
       // The default saves successful queries only, so one failed refresh would erase a screen's data.
-      dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+      dehydrateOptions: {
+        shouldDehydrateQuery: (query) => isContentQuery(query) && query.state.data !== undefined,
+      },
     });
 
   // The library deletes an unreadable cache before it rejects, and the app then starts with an empty one.
@@ -72,6 +76,8 @@ export async function restorePersistedCache(
       stopSaving();
       // `resetQueries` would also refetch, before React has disabled the queries that need an account.
       for (const query of queryClient.getQueryCache().getAll()) query.reset();
+      // A mutation that waits for its turn would otherwise be sent with the next account's token.
+      queryClient.getMutationCache().clear();
       stopSaving = startSaving(nextUserId);
       await persister.removeClient();
     },

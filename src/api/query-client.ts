@@ -3,7 +3,7 @@ import { QueryClient, type QueryCache } from '@tanstack/react-query';
 import { isRefusal } from './errors';
 
 export const MAX_UNUSED_QUERY_COUNT = 80;
-export const RECOVERY_INTERVAL_MS = 15_000;
+const RECOVERY_INTERVAL_MS = 15_000;
 const STALE_TIME_MS = 60_000;
 const RETRY_DELAY_MS = 500;
 

@@ -71,5 +71,6 @@ export function createNativePush(): Push {
       if (lastResponse) handleResponse(lastResponse);
       return () => subscription.remove();
     },
+    dismissNotifications: Notifications.dismissAllNotificationsAsync,
   };
 }

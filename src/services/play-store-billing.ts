@@ -16,7 +16,7 @@ import {
 } from './billing';
 
 /** The values of `BillingClient.BillingResponseCode` that the app distinguishes. */
-export const RESPONSE_CODES = {
+const RESPONSE_CODES = {
   serviceDisconnected: -1,
   ok: 0,
   userCancelled: 1,

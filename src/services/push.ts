@@ -24,4 +24,6 @@ export interface Push {
   onReceive(listener: (data: PushData) => void): Unsubscribe;
   /** Reports each tap on a push, including the last one that had no listener, as at a cold start. */
   onOpen(listener: (data: PushData) => void): Unsubscribe;
+  /** Removes the app's delivered notifications from the system's list. */
+  dismissNotifications(): Promise<void>;
 }

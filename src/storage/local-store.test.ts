@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { buildToken, USER_ID } from '@tests/builders';
 import { createMemoryTokenStore } from '@tests/services';
 import * as fc from 'fast-check';
 import { z } from 'zod';
@@ -13,6 +14,13 @@ function defineList(scope) {
 
 async function readAfterRestart(definition, userId?: string) {
   return (await loadLocalStore()).open(definition, userId).get();
+}
+
+async function signIn() {
+  const localStore = await loadLocalStore();
+  const sessionStore = await restoreSessionStore(createMemoryTokenStore(), localStore);
+  await sessionStore.signIn(buildToken());
+  return { localStore, sessionStore };
 }
 
 test('any valid value survives a restart', async () => {
@@ -51,11 +59,19 @@ test.each([
   ['expire', 'untilSignOut', ['a']],
   ['expire', 'account', ['a']],
 ])('after %s, a value with scope %s is %j', async (methodName, scope, expectedList) => {
-  const localStore = await loadLocalStore();
-  const sessionStore = await restoreSessionStore(createMemoryTokenStore(), localStore);
-  await localStore.open(defineList(scope), 'user-1').set(['a']);
+  const { localStore, sessionStore } = await signIn();
+  await localStore.open(defineList(scope), USER_ID).set(['a']);
 
   await sessionStore[methodName]();
 
-  expect(await readAfterRestart(defineList(scope), 'user-1')).toEqual(expectedList);
+  expect(await readAfterRestart(defineList(scope), USER_ID)).toEqual(expectedList);
+});
+
+test("signing out keeps another account's value", async () => {
+  const { localStore, sessionStore } = await signIn();
+  await localStore.open(defineList('account'), 'user-2').set(['a']);
+
+  await sessionStore.signOut();
+
+  expect(await readAfterRestart(defineList('account'), 'user-2')).toEqual(['a']);
 });

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 /**
  * - `device`: shared by every account and never cleared.
  * - `untilSignOut`: shared by the guest and the account that signs in; cleared by sign-out, kept after a 401.
- * - `account`: visible to one account only; cleared by sign-out, kept after a 401 for its next sign-in.
+ * - `account`: visible to one account only; cleared by its own sign-out, kept after a 401.
  */
 export type StorageScope = 'device' | 'untilSignOut' | 'account';
 
@@ -25,14 +25,19 @@ export interface StoredValue<T> {
 
 export interface LocalStore {
   open: <T>(definition: StoredValueDefinition<T>, userId?: string | null) => StoredValue<T>;
-  clearOnSignOut: () => Promise<void>;
+  /** Deletes the `untilSignOut` values and the `account` values of `userId`. */
+  clearOnSignOut: (userId: string | null) => Promise<void>;
 }
 
 const KEY_PREFIX = 'value:';
 
-export function buildStorageKey<T>({ name, scope }: StoredValueDefinition<T>, userId?: string | null) {
+function buildScopePrefix(scope: StorageScope, userId?: string | null): string {
   const owner = scope === 'account' ? `${userId ?? 'guest'}:` : '';
-  return `${KEY_PREFIX}${scope}:${owner}${name}`;
+  return `${KEY_PREFIX}${scope}:${owner}`;
+}
+
+export function buildStorageKey<T>({ name, scope }: StoredValueDefinition<T>, userId?: string | null) {
+  return buildScopePrefix(scope, userId) + name;
 }
 
 function parseValue<T>(
@@ -80,8 +85,9 @@ export async function loadLocalStore(): Promise<LocalStore> {
     return { get, set, subscribe };
   }
 
-  async function clearOnSignOut() {
-    const keys = [...jsonByKey.keys()].filter((key) => !key.startsWith(`${KEY_PREFIX}device:`));
+  async function clearOnSignOut(userId: string | null) {
+    const prefixes = [buildScopePrefix('untilSignOut'), buildScopePrefix('account', userId)];
+    const keys = [...jsonByKey.keys()].filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
     for (const key of keys) {
       jsonByKey.delete(key);
       valueByKey.delete(key);

@@ -1,7 +1,7 @@
-import { buildAccount } from '@tests/builders';
+import { buildAccount, buildToken } from '@tests/builders';
 import { renderWithProviders } from '@tests/render-app';
-import { setOnline, stubServer } from '@tests/stub-server';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createDeferredResponse, setOnline, stubServer } from '@tests/stub-server';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -57,4 +57,23 @@ test('a setting that could not be saved returns to its previous value', async ()
 
   await screen.findByText('save failed');
   expect(screen.getByText('digest off')).toBeOnTheScreen();
+});
+
+test('a setting that waits behind another is not sent for the next account', async () => {
+  const firstResponse = createDeferredResponse();
+  stubServer.setResponse('PATCH /account', firstResponse.respond);
+  const { sessionStore, queryClient } = await renderWithProviders(<AccountProbe />, { isSignedIn: true });
+  await screen.findByText('digest off');
+  fireEvent.press(screen.getByText('Enable digest'));
+  fireEvent.press(screen.getByText('Enable digest'));
+  await waitFor(() => expect(stubServer.getRequests('PATCH /account')).toHaveLength(1));
+  const [firstMutation] = queryClient.getMutationCache().getAll();
+
+  await act(sessionStore.signOut);
+  await act(() => sessionStore.signIn(buildToken('user-2')));
+  firstResponse.resolve({ body: buildAccount() });
+
+  await waitFor(() => expect(firstMutation.state.status).toBe('error'));
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(stubServer.getRequests('PATCH /account')).toHaveLength(1);
 });

@@ -64,7 +64,7 @@ export function useMarkRead(): (target: ReadTarget) => void {
       void queryClient.invalidateQueries({ queryKey: ALERTS_QUERY_KEY });
     },
     onError(error, target) {
-      // A push left in the notification centre can belong to the account that was signed in before.
+      // After an offline sign-out, a push can still arrive for the previous account.
       if (getErrorStatus(error) === 404) return;
       showToast({ message: `Couldn’t mark ${target === 'all' ? 'your alerts' : 'the alert'} as read.` });
     },

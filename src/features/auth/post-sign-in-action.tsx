@@ -2,10 +2,12 @@ import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
+import type { RatedAsset } from '@/api/types';
+
 import { useSession } from './session-context';
 
 export const postSignInActionSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('star'), assetId: z.string() }),
+  z.object({ type: z.literal('star'), asset: z.custom<RatedAsset>((asset) => asset instanceof Object) }),
   z.object({ type: z.literal('purchase'), planId: z.string() }),
   z.object({ type: z.literal('restore') }),
 ]);

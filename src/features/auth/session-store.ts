@@ -73,10 +73,11 @@ export async function restoreSessionStore(
       setSession(nextSession, 'signedIn');
     },
     async signOut() {
+      const userId = session?.userId ?? null;
       if (session) await queueSignedOutToken(tokenStore, session.token);
       await tokenStore.removeItem('sessionToken');
       setSession(null, 'signedOut');
-      await localStore.clearOnSignOut();
+      await localStore.clearOnSignOut(userId);
     },
     async expire() {
       setSession(null, 'expired');

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
+import { BACKGROUND_TASK_META } from '@/api/background-task';
 import { useServices } from '@/services/context';
 import { useAppRuntime } from '@/startup/app-runtime-context';
 
@@ -24,7 +25,11 @@ function useOpenSignInOnExpiry() {
 /** As a query, this runs at launch, after a sign-out, on reconnect, on foreground and while it keeps failing. */
 function useRevokeSignedOutTokens() {
   const { apiUrl, tokenStore } = useServices();
-  useQuery({ queryKey: ['signedOutTokens'], queryFn: () => revokeSignedOutTokens(tokenStore, apiUrl) });
+  useQuery({
+    queryKey: ['signedOutTokens'],
+    queryFn: () => revokeSignedOutTokens(tokenStore, apiUrl),
+    meta: BACKGROUND_TASK_META,
+  });
 }
 
 export function SessionSync() {

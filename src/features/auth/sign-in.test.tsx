@@ -76,9 +76,13 @@ describe('a completed sign-in', () => {
     expect(await app.services.tokenStore.getItem('sessionToken')).toBe(buildToken());
   });
 
-  test('returns to the screen of origin without stacking a second copy', () => {
+  test('returns to the screen of origin', () => {
     expect(app.getPathname()).toBe(ORIGIN);
+  });
+
+  test('stacks no second copy of the screen of origin', () => {
     act(() => router.back());
+
     expect(app.getPathname()).toBe('/');
   });
 

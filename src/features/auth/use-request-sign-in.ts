@@ -1,8 +1,6 @@
 import type { PostSignInAction } from './post-sign-in-action';
 import { useOpenSignIn } from './sign-in-origin';
 
-export { usePostSignInAction, type PostSignInAction } from './post-sign-in-action';
-
 /** Opens Sign-in. Afterwards the current screen returns, and `usePostSignInAction` receives `action`. */
 export function useRequestSignIn(): (action?: PostSignInAction) => void {
   return useOpenSignIn();

@@ -8,7 +8,7 @@ import {
 } from '@tests/billing';
 import { buildAccount, buildToken } from '@tests/builders';
 import { runQueryIntervals } from '@tests/query-timers';
-import { renderApp } from '@tests/render-app';
+import { renderApp, waitUntilIdle } from '@tests/render-app';
 import { setOnline, stubServer } from '@tests/stub-server';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -40,6 +40,10 @@ function restorePurchases() {
   fireEvent.press(screen.getByRole('button', { name: 'Restore purchases' }));
 }
 
+function getSentReceipts() {
+  return stubServer.getRequests('POST /billing/purchases').map((request) => request.body);
+}
+
 async function completeSignIn({ sessionStore }) {
   await screen.findByRole('button', { name: 'Continue with email' });
   await act(() => sessionStore.signIn(buildToken()));
@@ -58,20 +62,37 @@ describe('a successful purchase', () => {
     expect(billing.purchase.mock.calls).toEqual([[MONTHLY_PLAN.id, buildAccount().billingAccountToken]]);
   });
 
-  test('sends the receipt to the server', () => {
-    const [request] = stubServer.getRequests('POST /billing/purchases');
+  test('sends the receipt to the server once', async () => {
+    await waitUntilIdle(app);
 
-    expect(request.body).toEqual({ store: 'app_store', receipt: 'signed-transaction' });
+    expect(getSentReceipts()).toEqual([{ store: 'app_store', receipt: 'signed-transaction' }]);
   });
 
   test('finishes the transaction', () => {
     expect(billing.finishTransaction).toHaveBeenCalledWith(TRANSACTION);
   });
 
-  test('returns to the screen of origin, now unlocked', async () => {
-    expect(await screen.findByText('Renews on Mar 15, 2030')).toBeOnTheScreen();
-    expect(app.getPathname()).toBe('/settings');
+  test('returns to the screen of origin', async () => {
+    await waitFor(() => expect(app.getPathname()).toBe('/settings'));
   });
+
+  test('shows the subscription in Settings', async () => {
+    expect(await screen.findByText('Renews on Mar 15, 2030')).toBeOnTheScreen();
+  });
+});
+
+test('a purchase that the store also reports as an update is sent once', async () => {
+  billing.purchase.mockImplementation(async () => {
+    billing.emitTransaction(TRANSACTION);
+    return TRANSACTION;
+  });
+  const app = await openPaywall();
+
+  buyMonthlyPlan();
+
+  await screen.findByText(SUCCESS_MESSAGE);
+  await waitUntilIdle(app);
+  expect(getSentReceipts()).toHaveLength(1);
 });
 
 test.each([
@@ -87,7 +108,7 @@ test.each([
   buyMonthlyPlan();
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-  expect(stubServer.getRequests('POST /billing/purchases')).toEqual([]);
+  expect(getSentReceipts()).toEqual([]);
 });
 
 test.each([
@@ -125,10 +146,10 @@ test('an unconfirmed purchase is not offered a second time', async () => {
 
 test('an unconfirmed purchase unlocks by itself when the server recovers', async () => {
   refuseReceipts(503, 'store_unavailable');
-  const { queryClient } = await openPaywall();
+  const app = await openPaywall();
   buyMonthlyPlan();
   await screen.findByText(/^Your purchase is safe/);
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitUntilIdle(app);
 
   acceptReceipts();
   runQueryIntervals();
@@ -209,6 +230,18 @@ describe('a guest', () => {
 
     await screen.findByText(SUCCESS_MESSAGE);
     expect(billing.purchase.mock.calls).toEqual([[MONTHLY_PLAN.id, buildAccount().billingAccountToken]]);
+  });
+
+  test('whose store account holds a subscription sends its receipt once after signing in', async () => {
+    billing = createBillingMock([TRANSACTION]);
+    const app = await openPaywall({ isSignedIn: false });
+    buyMonthlyPlan();
+
+    await completeSignIn(app);
+
+    await screen.findByText(SUCCESS_MESSAGE);
+    await waitUntilIdle(app);
+    expect(getSentReceipts()).toHaveLength(1);
   });
 
   test('restores after signing in', async () => {

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import { getErrorCode } from '@/api/errors';
-import type { AccountResponse, PurchaseSubmission } from '@/api/types';
+import type { AccountResponse } from '@/api/types';
 import {
   BillingError,
   type Billing,
@@ -19,12 +19,14 @@ const SUBMISSION_OUTCOMES = [
 ] as const;
 
 /** `unconfirmed`: the server gave no verdict, so the transaction must be sent again. */
-export type SubmissionOutcome = (typeof SUBMISSION_OUTCOMES)[number];
+type SubmissionOutcome = (typeof SUBMISSION_OUTCOMES)[number];
 export type PurchaseOutcome = SubmissionOutcome | BillingErrorReason | 'serverUnreachable';
 
 export interface PurchaseContext {
   billing: Billing;
   apiClient: AxiosInstance;
+  /** Posts the transaction's receipt and resolves with the account that the server returns. */
+  sendReceipt: (transaction: StoreTransaction) => Promise<AccountResponse>;
   /** Receives each account that the server returns. */
   storeAccount: (account: AccountResponse) => Promise<void>;
 }
@@ -40,12 +42,11 @@ function getBillingFailure(error: unknown): BillingErrorReason {
 }
 
 async function submitTransaction(
-  { billing, apiClient, storeAccount }: PurchaseContext,
+  { billing, sendReceipt, storeAccount }: PurchaseContext,
   transaction: StoreTransaction,
 ): Promise<SubmissionOutcome> {
-  const submission: PurchaseSubmission = { store: transaction.store, receipt: transaction.receipt };
   try {
-    const { data: account } = await apiClient.post<AccountResponse>('/billing/purchases', submission);
+    const account = await sendReceipt(transaction);
     await storeAccount(account);
     // The store keeps reporting a transaction that failed to finish, so the next sync finishes it.
     await billing.finishTransaction(transaction).catch(() => {});
@@ -56,7 +57,7 @@ async function submitTransaction(
 }
 
 /** Sends each transaction to the server and finishes those that it accepts. */
-export async function submitTransactions(
+async function submitTransactions(
   context: PurchaseContext,
   transactions: StoreTransaction[],
 ): Promise<SubmissionOutcome> {
@@ -75,11 +76,11 @@ export async function purchasePlan(context: PurchaseContext, planId: string): Pr
   await storeAccount(response.data);
   if (response.data.tier === 'subscriber') return 'subscribed';
 
-  try {
-    // Play would bill the monthly and the yearly product side by side.
-    const existingOutcome = await submitTransactions(context, await billing.getEntitlement());
-    if (existingOutcome !== 'inactive' && existingOutcome !== 'invalid') return existingOutcome;
+  // Play would bill the monthly and the yearly product side by side.
+  const existingOutcome = await syncPurchases(context);
+  if (existingOutcome !== 'inactive' && existingOutcome !== 'invalid') return existingOutcome;
 
+  try {
     const transaction = await billing.purchase(planId, response.data.billingAccountToken);
     const outcome = await submitTransaction(context, transaction);
     return outcome === 'inactive' ? 'pending' : outcome;
@@ -91,6 +92,15 @@ export async function purchasePlan(context: PurchaseContext, planId: string): Pr
 export async function restorePurchases(context: PurchaseContext): Promise<PurchaseOutcome> {
   try {
     return await submitTransactions(context, await context.billing.restore());
+  } catch (error) {
+    return getBillingFailure(error);
+  }
+}
+
+/** Sends the store account's transactions without prompting the user. */
+export async function syncPurchases(context: PurchaseContext): Promise<PurchaseOutcome> {
+  try {
+    return await submitTransactions(context, await context.billing.getEntitlement());
   } catch (error) {
     return getBillingFailure(error);
   }

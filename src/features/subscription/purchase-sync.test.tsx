@@ -1,12 +1,13 @@
 import { TRANSACTION, acceptReceipts, createBillingMock, refuseReceipts } from '@tests/billing';
 import { buildToken } from '@tests/builders';
 import { runQueryIntervals } from '@tests/query-timers';
-import { renderWithProviders } from '@tests/render-app';
+import { renderWithProviders, waitUntilIdle } from '@tests/render-app';
 import { stubServer } from '@tests/stub-server';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { useAccount } from '@/features/account/use-account';
+import { BillingError } from '@/services/billing';
 
 import { PurchaseSync } from './purchase-sync';
 
@@ -21,7 +22,7 @@ function TierProbe() {
 
 async function launchApp(billing, { isSignedIn = true } = {}) {
   const app = await renderWithProviders(<TierProbe />, { isSignedIn, services: { billing } });
-  await waitFor(() => expect(app.queryClient.isFetching()).toBe(0));
+  await waitUntilIdle(app);
   return app;
 }
 
@@ -72,11 +73,11 @@ test('a transaction is finished once a retry reaches the server', async () => {
 
 test('a refused receipt is not retried', async () => {
   refuseReceipts(409, 'receipt_owned_by_another_account');
-  const { queryClient } = await launchApp(createBillingMock([TRANSACTION]));
+  const app = await launchApp(createBillingMock([TRANSACTION]));
 
   runQueryIntervals();
 
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitUntilIdle(app);
   expect(stubServer.getRequests('POST /billing/purchases')).toHaveLength(1);
 });
 
@@ -85,6 +86,28 @@ test('a transaction that fails to finish still unlocks', async () => {
   billing.finishTransaction.mockRejectedValue(new Error('The store is unavailable'));
 
   await launchApp(billing);
+
+  expect(await screen.findByText('subscriber')).toBeOnTheScreen();
+});
+
+test('a phone without store billing is not polled', async () => {
+  const billing = createBillingMock();
+  billing.getEntitlement.mockRejectedValue(new BillingError('failed', 'responseCode=3'));
+  const app = await launchApp(billing);
+
+  runQueryIntervals();
+
+  await waitUntilIdle(app);
+  expect(billing.getEntitlement).toHaveBeenCalledTimes(1);
+});
+
+test('a store that was unreachable is read again', async () => {
+  const billing = createBillingMock([TRANSACTION]);
+  billing.getEntitlement.mockRejectedValue(new BillingError('storeUnreachable', 'responseCode=12'));
+  await launchApp(billing);
+
+  billing.getEntitlement.mockResolvedValue([TRANSACTION]);
+  runQueryIntervals();
 
   expect(await screen.findByText('subscriber')).toBeOnTheScreen();
 });

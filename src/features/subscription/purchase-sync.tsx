@@ -1,9 +1,10 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { BACKGROUND_TASK_META } from '@/api/background-task';
 import { useSession } from '@/features/auth/session-context';
 
-import { submitTransactions } from './purchase-flow';
+import { syncPurchases } from './purchase-flow';
 import { usePurchaseContext } from './use-purchase-context';
 
 const PURCHASE_SYNC_QUERY_KEY = ['purchaseSync'] as const;
@@ -15,7 +16,7 @@ export function restartPurchaseSync(queryClient: QueryClient): void {
 
 /**
  * Sends the store's transactions to the server for the signed-in account. As a query, it runs at launch, at
- * sign-in, on reconnect and on foreground, and repeats while it fails. The store is the durable queue.
+ * sign-in, on reconnect and on foreground, and repeats during an outage. The store is the durable queue.
  */
 export function PurchaseSync(): null {
   const context = usePurchaseContext();
@@ -26,16 +27,16 @@ export function PurchaseSync(): null {
   useQuery({
     queryKey: PURCHASE_SYNC_QUERY_KEY,
     queryFn: async () => {
-      const transactions = await billing.getEntitlement();
-      const outcome = await submitTransactions(context, transactions);
-      if (outcome === 'unconfirmed') {
-        throw new Error(`The server did not confirm a transaction: transactionCount=${transactions.length}`);
+      const outcome = await syncPurchases(context);
+      if (outcome === 'unconfirmed' || outcome === 'storeUnreachable') {
+        throw new Error(`The purchase sync must be repeated: outcome=${outcome}`);
       }
       return outcome;
     },
     enabled: userId !== null,
     // The user may have just subscribed or cancelled in the store's own app.
     staleTime: 0,
+    meta: BACKGROUND_TASK_META,
   });
 
   useEffect(

@@ -1,11 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { usePostSignInAction, type PostSignInAction } from '@/features/auth/post-sign-in-action';
 import { useSession } from '@/features/auth/session-context';
-import {
-  usePostSignInAction,
-  useRequestSignIn,
-  type PostSignInAction,
-} from '@/features/auth/use-request-sign-in';
+import { useRequestSignIn } from '@/features/auth/use-request-sign-in';
 
 import { purchasePlan, restorePurchases, type PurchaseOutcome } from './purchase-flow';
 import { restartPurchaseSync } from './purchase-sync';

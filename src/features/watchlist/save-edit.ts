@@ -27,9 +27,10 @@ export async function saveEdit(edit: WatchlistEdit, context: SaveContext): Promi
   const putEdit = (baseList: WatchlistResponse) =>
     apiClient.put<WatchlistResponse>('/watchlist', buildUpdate(baseList, edit), { signal });
 
-  const response = await putEdit(await queryClient.ensureQueryData(options)).catch(async (error: unknown) => {
+  const cachedList = await queryClient.query({ ...options, staleTime: 'static' });
+  const response = await putEdit(cachedList).catch(async (error: unknown) => {
     if (getErrorCode(error) !== 'stale_version') throw error;
-    return putEdit(await queryClient.fetchQuery({ ...options, staleTime: 0 }));
+    return putEdit(await queryClient.query({ ...options, staleTime: 0 }));
   });
   // A GET that is still in flight may carry the list from before this edit.
   await queryClient.cancelQueries({ queryKey: options.queryKey });

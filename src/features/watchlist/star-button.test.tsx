@@ -1,8 +1,9 @@
+import { buildAssetDetail } from '@tests/builders';
 import { AUTHORIZATION_CODE } from '@tests/default-responses';
 import { renderApp } from '@tests/render-app';
 import { stubServer } from '@tests/stub-server';
 import { FIVE_TICKERS, serveWatchlist } from '@tests/watchlist-server';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { createFakePush } from '../../../dev/push.fake';
@@ -11,7 +12,8 @@ import { WATCHLIST_QUERY_KEY } from './use-watchlist';
 const ASSET_PATH = '/asset/asset-aapl';
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function openAsset(services = {}) {
@@ -88,6 +90,17 @@ describe("a guest's star", () => {
     await starAsGuestAndSignIn();
 
     await waitFor(() => expect(server.getTickers()).toEqual(['MSFT', 'AAPL']));
+  });
+
+  test('continues when the asset cannot be reloaded after sign-in', async () => {
+    const server = serveWatchlist([]);
+    stubServer.setResponse('GET /assets/asset-aapl', ({ token }) =>
+      token ? { status: 503 } : { body: buildAssetDetail() },
+    );
+
+    await starAsGuestAndSignIn();
+
+    await waitFor(() => expect(server.getTickers()).toEqual(['AAPL']));
   });
 
   test('opens the Paywall when the account already has five assets', async () => {

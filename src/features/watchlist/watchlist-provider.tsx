@@ -9,6 +9,7 @@ import { useStoredValueHandle } from '@/storage/stored-value';
 
 import { createWatchlistItem, type WatchlistEdit } from './edits';
 import { canRaiseLimit } from './limits';
+import { useStarAfterSignIn } from './use-star-after-sign-in';
 import { EDIT_QUEUE, useWatchlistReader } from './use-watchlist';
 import { WatchlistActionsContext, type WatchlistActions } from './watchlist-actions';
 import { WatchlistSync } from './watchlist-sync';
@@ -59,6 +60,7 @@ export function WatchlistProvider({ children }: { children: ReactNode }) {
     },
     setAlert: (assetId, alertOn) => enqueueEdit({ type: 'setAlert', assetId, alertOn }),
   };
+  useStarAfterSignIn(actions.addAsset);
 
   return (
     <WatchlistActionsContext value={actions}>

@@ -1,6 +1,6 @@
 import { buildToken, USER_ID } from '@tests/builders';
 import { runQueryIntervals } from '@tests/query-timers';
-import { seedStoredValue } from '@tests/render-app';
+import { seedStoredValue, waitUntilIdle } from '@tests/render-app';
 import { waitUntilPersisted } from '@tests/storage';
 import { setOnline, stubServer } from '@tests/stub-server';
 import { getRowTickers, muteAlerts, openWatchlist, runRowAction } from '@tests/watchlist-screen';
@@ -139,7 +139,7 @@ describe('an edit that gets a 401', () => {
   test("is not applied to another account's list", async () => {
     await act(() => app.sessionStore.signIn(buildToken('user-2', 'session-2')));
 
-    await app.restartApp('/watchlist');
+    await waitUntilIdle(await app.restartApp('/watchlist'));
 
     await waitFor(() => expect(getRowTickers()).toEqual(TICKERS));
   });
