@@ -1,8 +1,9 @@
 """Fills the dev database by running the real pipeline on past and future trading days."""
 
+import asyncio
 from datetime import date, datetime, timedelta
 
-from rich.progress import track
+from rich.progress import Progress, track
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -14,12 +15,13 @@ from polyvane.analysis.run import run_analysis
 from polyvane.analysis.tables import AnalysisRun
 from polyvane.assets.tables import Asset
 from polyvane.billing.entitlement import Tier
-from polyvane.candles.importer import import_candles
+from polyvane.candles.importer import import_candles, run_concurrently
 from polyvane.candles.queries import find_trading_date
 from polyvane.candles.tables import StoredCandle
 from polyvane.clock import Clock, get_utc_now
 from polyvane.configuration.markets import MarketDefinition
 from polyvane.markets.calendar import get_close_datetime, get_latest_closed_date
+from polyvane.worker.jobs import MAX_CONCURRENT_CHECK_COUNT
 
 # When a past run appears to have finished.
 PUBLICATION_DELAY = timedelta(minutes=34)
@@ -52,13 +54,13 @@ async def list_unanalysed_dates(
 async def build_history(environment: DevEnvironment, day_count: int) -> None:
     """Import every market and analyse the last `day_count` days, except those that already have a run."""
     engine, now = environment.engine, get_utc_now()
-    pending_runs: list[tuple[MarketDefinition, date]] = []
+    pending_dates: list[tuple[MarketDefinition, list[date]]] = []
     for market, source in track(environment.feeds, "Importing candles", transient=True):
         through_date = get_latest_closed_date(market, now)
         await import_candles(engine, market, source, through_date=through_date)
-        trading_dates = await list_unanalysed_dates(engine, market.id, through_date, day_count)
-        pending_runs += [(market, trading_date) for trading_date in trading_dates]
-    if not pending_runs:
+        if trading_dates := await list_unanalysed_dates(engine, market.id, through_date, day_count):
+            pending_dates.append((market, sorted(trading_dates)))
+    if not pending_dates:
         return
 
     # The accounts exist before the runs, so their alerts are the ones that the runs really create.
@@ -66,12 +68,18 @@ async def build_history(environment: DevEnvironment, day_count: int) -> None:
         for tier in Tier:
             await create_demo_account(connection, tier, now)
 
-    pending_runs.sort(key=lambda run: get_close_datetime(*run))
-    for market, trading_date in track(pending_runs, f"Analysing {len(pending_runs)} market days"):
-        published_at = min(get_close_datetime(market, trading_date) + PUBLICATION_DELAY, now)
-        await run_analysis(
-            engine, market, environment.models, trading_date, clock=create_fixed_clock(published_at)
-        )
+    concurrency_limit = asyncio.Semaphore(MAX_CONCURRENT_CHECK_COUNT)
+
+    async def analyse_market(market: MarketDefinition, trading_dates: list[date], progress: Progress) -> None:
+        async with concurrency_limit:
+            for trading_date in progress.track(trading_dates, description=f"Analysing {market.name}"):
+                published_at = min(get_close_datetime(market, trading_date) + PUBLICATION_DELAY, now)
+                await run_analysis(
+                    engine, market, environment.models, trading_date, clock=create_fixed_clock(published_at)
+                )
+
+    with Progress() as progress:
+        await run_concurrently(analyse_market(market, dates, progress) for market, dates in pending_dates)
     async with engine.begin() as connection:
         await mark_old_demo_alerts_read(connection, now)
 

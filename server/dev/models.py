@@ -16,6 +16,8 @@ from polyvane.ratings import Rating
 
 RATINGS = [Rating.STRONG_BEARISH, Rating.BEARISH, Rating.NEUTRAL, Rating.BULLISH, Rating.STRONG_BULLISH]
 SIGNAL_THRESHOLDS = [-1.3, -0.35, 0.35, 1.3]
+# The longest period that a rule reads.
+CHART_LENGTH = 50
 
 
 @dataclass(frozen=True)
@@ -40,7 +42,7 @@ class Assessment:
 
 
 def read_chart(prompt: str) -> Chart:
-    rows = [line.split(",") for line in prompt.partition("\n\n")[0].splitlines()[1:]]
+    rows = [line.split(",") for line in prompt.partition("\n\n")[0].splitlines()[1:][-CHART_LENGTH:]]
     highs, lows, closes, volumes = ([float(row[index]) for row in rows] for index in (2, 3, 4, 5))
     return Chart(highs, lows, closes, volumes)
 
