@@ -1,5 +1,6 @@
 """The `polyvane` command."""
 
+import gc
 from collections.abc import Callable
 from functools import wraps
 from importlib import import_module
@@ -48,6 +49,8 @@ class LazyCommandGroup(TyperGroup):
             return None
         function_name = cmd_name.replace("-", "_")
         function = getattr(import_module(f"polyvane.cli.{function_name}"), function_name)
+        # Every full garbage collection would otherwise scan the imported modules again.
+        gc.freeze()
         command_cli = typer.Typer(add_completion=False)
         command_cli.command()(exit_on_expected_error(function))
         return typer.main.get_command(command_cli)
