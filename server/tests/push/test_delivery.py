@@ -2,6 +2,7 @@ import asyncio
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 
 from polyvane.alerts.tables import AlertRecord
@@ -199,3 +200,15 @@ async def test_push_sent_before_a_database_outage_leaves_the_outbox(scenario, fa
     await scenario.deliver()
 
     assert await factory.count_rows(QueuedPush) == 0
+
+
+async def test_polling_an_empty_outbox_caches_no_plan_for_the_claim(engine, clock):
+    count_cached_plans = text(
+        "SELECT sum(generic_plans) FROM pg_prepared_statements WHERE statement ~ '^WITH due_pushes'"
+    )
+
+    async with engine.begin() as connection:
+        for _ in range(20):
+            await claim_due_pushes(connection, Platform.IOS, clock(), limit=100)
+
+        assert await connection.scalar(count_cached_plans) == 0
