@@ -17,7 +17,7 @@ test('a market without assets has no shares', () => {
   expect(getDirectionPercentages([])).toEqual({ bearish: 0, neutral: 0, bullish: 0 });
 });
 
-test('the shares add up to 100, give or take one point of rounding', () => {
+test('the shares add up to 100', () => {
   const assetCounts = fc
     .array(fc.nat(500), { minLength: 5, maxLength: 5 })
     .filter((counts) => counts.some(Boolean));
@@ -25,7 +25,7 @@ test('the shares add up to 100, give or take one point of rounding', () => {
     const { bearish, neutral, bullish } = getDirectionPercentages(
       RATING_SCALE.map((rating, index) => ({ rating, assetCount: counts[index] })),
     );
-    expect([99, 100, 101]).toContain(bearish + neutral + bullish);
+    expect(bearish + neutral + bullish).toBe(100);
   });
   fc.assert(property, { seed: 1 });
 });

@@ -9,7 +9,7 @@ export function describeAnalysisTime({ analysedAt, asOf }: MarketIndexResponse):
   return asOf ? `${analysisTime} · ${formatAsOf(asOf)}` : analysisTime;
 }
 
-/** Returns each direction's share in whole percent. */
+/** Returns each direction's share in whole percent. Rounding the running total makes them add up to 100. */
 export function getDirectionPercentages(ratingCounts: RatingCount[]): Record<Direction, number> {
   const counts = { bearish: 0, neutral: 0, bullish: 0 };
   for (const { rating, assetCount } of ratingCounts) counts[RATING_DIRECTIONS[rating]] += assetCount;
@@ -17,9 +17,7 @@ export function getDirectionPercentages(ratingCounts: RatingCount[]): Record<Dir
   const totalCount = counts.bearish + counts.neutral + counts.bullish;
   if (totalCount === 0) return counts;
   const getPercent = (count: number) => Math.round((100 * count) / totalCount);
-  return {
-    bearish: getPercent(counts.bearish),
-    neutral: getPercent(counts.neutral),
-    bullish: getPercent(counts.bullish),
-  };
+  const bearish = getPercent(counts.bearish);
+  const bearishOrNeutral = getPercent(counts.bearish + counts.neutral);
+  return { bearish, neutral: bearishOrNeutral - bearish, bullish: 100 - bearishOrNeutral };
 }

@@ -7,6 +7,8 @@ import { RATING_COLORS } from '@/theme/rating-colors';
 
 import { getDirectionPercentages } from './market-text';
 
+const LABEL_ALIGNMENT_CLASSES = ['text-left', 'text-center', 'text-right'];
+
 export function getSpreadLabels(ratingCounts: RatingCount[]): string[] {
   return Object.entries(getDirectionPercentages(ratingCounts)).map(
     ([direction, percent]) => `${percent}% ${direction}`,
@@ -28,9 +30,9 @@ export function RatingSpread({ ratingCounts }: { ratingCounts: RatingCount[] }) 
             />
           ))}
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-2">
-        {getSpreadLabels(ratingCounts).map((label) => (
-          <Text key={label} variant="caption">
+      <View className="flex-row gap-2">
+        {getSpreadLabels(ratingCounts).map((label, index) => (
+          <Text key={label} variant="caption" className={`flex-1 ${LABEL_ALIGNMENT_CLASSES[index]}`}>
             {label}
           </Text>
         ))}
