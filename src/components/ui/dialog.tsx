@@ -1,5 +1,4 @@
 import { Button } from './button';
-import { Notice } from './notice';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
@@ -10,8 +9,6 @@ type DialogProps = {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  isLoading?: boolean;
-  errorMessage?: string;
   onConfirm: () => void;
   onCancel: () => void;
 };
@@ -21,11 +18,9 @@ export function Dialog({ cancelLabel = 'Cancel', ...props }: DialogProps) {
   return (
     <Sheet isVisible={props.isVisible} title={props.title} onClose={props.onCancel}>
       <Text className="mb-2">{props.message}</Text>
-      {props.errorMessage && <Notice message={props.errorMessage} color="priceNegative" />}
       <Button
         label={props.confirmLabel}
         variant={props.isDestructive ? 'danger' : 'primary'}
-        isLoading={props.isLoading}
         onPress={props.onConfirm}
       />
       <Button label={cancelLabel} variant="secondary" onPress={props.onCancel} />

@@ -42,17 +42,31 @@ const SYMBOLS = {
 // The bundled Material Symbols font has outlines only, so both states of the star are drawn.
 const STAR_PATH = 'M12 2.8l2.9 6 6.5.9-4.7 4.6 1.1 6.5-5.8-3.1-5.8 3.1 1.1-6.5-4.7-4.6 6.5-.9z';
 
-export type IconName = keyof typeof SYMBOLS | 'star' | 'starFilled';
+type SymbolName = keyof typeof SYMBOLS;
+export type IconName = SymbolName | 'star' | 'starFilled';
+
+// iOS stretches a symbol to fill its box, whereas a Material Symbol includes padding. These fractions add it.
+const DEFAULT_IOS_SCALE = 0.9;
+const IOS_SCALES: Partial<Record<SymbolName, number>> = {
+  back: 0.75,
+  chevronRight: 0.65,
+  close: 0.7,
+  minus: 0.7,
+};
+
+function getSymbolSize(name: SymbolName, iconSize: number): number {
+  if (Platform.OS === 'ios') return iconSize * (IOS_SCALES[name] ?? DEFAULT_IOS_SCALE);
+  // Android draws a symbol as text, which the system's font scale would enlarge beyond its box.
+  return Platform.OS === 'android' ? iconSize / PixelRatio.getFontScale() : iconSize;
+}
 
 type IconProps = { name: IconName; size?: number; color?: ColorName };
 
 /** A decorative icon, hidden from screen readers. */
 export function Icon({ name, size = 22, color = 'textMuted' }: IconProps) {
   const tintColor = colors[color];
-  // Android draws a symbol as text, which the system's font scale would enlarge beyond its box.
-  const symbolSize = Platform.OS === 'android' ? size / PixelRatio.getFontScale() : size;
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
+    <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
       {name === 'star' || name === 'starFilled' ? (
         <Svg width={size} height={size} viewBox="0 0 24 24">
           <Path
@@ -66,8 +80,8 @@ export function Icon({ name, size = 22, color = 'textMuted' }: IconProps) {
       ) : (
         <SymbolView
           name={{ ios: SYMBOLS[name][0], android: SYMBOLS[name][1], web: SYMBOLS[name][1] }}
-          size={symbolSize}
-          style={{ width: size, height: size }}
+          size={getSymbolSize(name, size)}
+          style={Platform.OS === 'android' && { width: size, height: size }}
           tintColor={tintColor}
         />
       )}

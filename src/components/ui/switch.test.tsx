@@ -9,3 +9,8 @@ test('the native switch receives its label and state', () => {
     'Push notifications',
   );
 });
+
+test('the native switch is centred in its row', () => {
+  render(<Switch label="Push notifications" value onValueChange={jest.fn()} />);
+  expect(screen.getByRole('switch')).toHaveStyle({ alignSelf: 'center' });
+});

@@ -18,6 +18,8 @@ export function Switch({ label, ...props }: SwitchProps) {
       accessibilityLabel={label}
       accessibilityState={{ checked: props.value, disabled: props.disabled }}
       hitSlop={8}
+      // On iOS the default is 'flex-start', which moves the switch to the top of its row.
+      style={{ alignSelf: 'center' }}
       trackColor={{ false: colors.progressTrack, true: colors.accent }}
       thumbColor={colors.textPrimary}
       ios_backgroundColor={colors.progressTrack}

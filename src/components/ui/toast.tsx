@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { Button } from './button';
 import { Text } from './text';
@@ -33,9 +34,19 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={context}>
       {children}
-      {toast && <ToastView {...toast} onDismiss={() => setToast(null)} />}
+      {toast && (
+        <ToastOverlay key={toast.message}>
+          <ToastView {...toast} onDismiss={() => setToast(null)} />
+        </ToastOverlay>
+      )}
     </ToastContext>
   );
+}
+
+/** iOS presents sheets above the root view. An overlay covers the sheets that are open when it mounts. */
+function ToastOverlay({ children }: { children: ReactNode }) {
+  if (Platform.OS !== 'ios') return children;
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
 }
 
 function ToastView({ message, action, onDismiss }: Toast & { onDismiss: () => void }) {

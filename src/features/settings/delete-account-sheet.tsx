@@ -50,7 +50,9 @@ export function DeleteAccountSheet({ isVisible, onClose }: { isVisible: boolean;
           onPress={() => openSubscriptionManagement(subscription?.store)}
         />
       </View>
-      {isError && <Notice message="We couldn’t delete your account. Check your connection and try again." />}
+      {isError && (
+        <Notice isAnnounced message="We couldn’t delete your account. Check your connection and try again." />
+      )}
       <Button variant="danger" label="Delete my account" isLoading={isPending} onPress={deleteAccount} />
       <Button variant="secondary" label="Cancel" disabled={isPending} onPress={handleClose} />
     </Sheet>

@@ -1,5 +1,4 @@
-import { useEffect, type ComponentProps } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ComponentProps } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 
@@ -49,9 +48,5 @@ interface CheckoutNoticeProps {
 /** Explains why a purchase or a restore left the tier unchanged. */
 export function CheckoutNotice({ action, outcome }: CheckoutNoticeProps) {
   const notice = (action.type === 'restore' ? RESTORE_NOTICES : NOTICES)[outcome];
-
-  // VoiceOver has no live regions.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(notice.message), [notice.message]);
-
-  return <Notice {...notice} />;
+  return <Notice {...notice} isAnnounced />;
 }

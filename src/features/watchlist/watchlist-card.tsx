@@ -51,7 +51,8 @@ export function WatchlistCard({ item, onAlertChange, ...pressableProps }: Watchl
           </Text>
           <PriceChange changePct={asset.changePct} />
         </View>
-        <View className="mt-2 min-h-7 justify-center pr-20">
+        {/* The padding leaves room for the switch, which is wider on iOS. */}
+        <View className="mt-2 min-h-7 justify-center pr-20 ios:pr-24">
           <RatingSummary item={item} />
         </View>
       </Pressable>
