@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -7,26 +7,12 @@ import Sortable from 'react-native-sortables';
 import type { WatchlistItem } from '@/api/types';
 import { useRefreshControl } from '@/components/ui/refresh-control';
 
+import { useRequiredRowCount } from './use-required-row-count';
 import { useWatchlistActions } from './watchlist-actions';
 import { WatchlistRow } from './watchlist-row';
 
 const ROW_GAP = 12;
 const CONTENT_STYLE = { gap: ROW_GAP, paddingHorizontal: 16, paddingBottom: 16 };
-const INITIAL_ROW_COUNT = 8;
-const MOUNT_BATCH_SIZE = 4;
-const MOUNT_INTERVAL_MS = 50;
-
-/** A sortable list is not virtualised, so its rows mount in small batches that leave time for touches. */
-function useMountedRowCount(rowCount: number, isDragging: boolean): number {
-  const [mountedCount, setMountedCount] = useState(INITIAL_ROW_COUNT);
-  useEffect(() => {
-    // New rows would reset the order of a drag in progress.
-    if (mountedCount >= rowCount || isDragging) return;
-    const timeout = setTimeout(() => setMountedCount(mountedCount + MOUNT_BATCH_SIZE), MOUNT_INTERVAL_MS);
-    return () => clearTimeout(timeout);
-  }, [isDragging, mountedCount, rowCount]);
-  return mountedCount;
-}
 
 type WatchlistRowsProps = {
   items: WatchlistItem[];
@@ -35,12 +21,14 @@ type WatchlistRowsProps = {
   onRefresh: () => Promise<unknown>;
 };
 
+/** The sortable list has no virtualisation of its own, so rows mount as the scroll position approaches them. */
 export function WatchlistRows({ items, header, footer, onRefresh }: WatchlistRowsProps) {
   const { moveAsset } = useWatchlistActions();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const refreshControl = useRefreshControl(onRefresh);
-  const [isDragging, setIsDragging] = useState(false);
-  const mountedCount = useMountedRowCount(items.length, isDragging);
+  const { requiredRowCount, onScroll } = useRequiredRowCount();
+  // New rows would reset the order of a drag in progress.
+  const [rowCountDuringDrag, setRowCountDuringDrag] = useState<number | null>(null);
   const swipedRowRef = useRef<SwipeableMethods>(null);
 
   const replaceSwipedRow = useCallback((row: SwipeableMethods | null) => {
@@ -54,11 +42,12 @@ export function WatchlistRows({ items, header, footer, onRefresh }: WatchlistRow
       testID="watchlist"
       contentContainerStyle={CONTENT_STYLE}
       refreshControl={refreshControl}
+      onScroll={onScroll}
       onScrollBeginDrag={() => replaceSwipedRow(null)}
     >
       {header}
       <Sortable.Grid
-        data={items.slice(0, mountedCount)}
+        data={items.slice(0, rowCountDuringDrag ?? requiredRowCount)}
         keyExtractor={(item) => item.assetId}
         renderItem={({ item, index }) => (
           <WatchlistRow
@@ -79,12 +68,12 @@ export function WatchlistRows({ items, header, footer, onRefresh }: WatchlistRow
         itemEntering={null}
         scrollableRef={scrollViewRef}
         onDragStart={() => {
-          setIsDragging(true);
+          setRowCountDuringDrag(requiredRowCount);
           replaceSwipedRow(null);
           void selectionAsync();
         }}
         onDragEnd={({ key, fromIndex, toIndex }) => {
-          setIsDragging(false);
+          setRowCountDuringDrag(null);
           moveAsset(key, toIndex - fromIndex);
         }}
       />

@@ -19,7 +19,7 @@ describe('states', () => {
   test('a guest is invited to sign in', async () => {
     await renderApp('/watchlist');
 
-    expect(await screen.findByText('Follow the assets you care about')).toBeOnTheScreen();
+    expect(await screen.findByText('Keep your assets in view.')).toBeOnTheScreen();
   });
 
   test('a skeleton shows while the list loads', async () => {
@@ -40,7 +40,7 @@ describe('states', () => {
   test('a retry after an error shows the rows', async () => {
     stubServer.setResponse('GET /watchlist', { status: 503 });
     await renderApp('/watchlist', { isSignedIn: true });
-    await screen.findByText('We couldn’t load your watchlist');
+    await screen.findByText('We couldn’t load your watchlist.');
 
     serveWatchlist(TICKERS);
     await pressButton('Try again');
@@ -86,13 +86,22 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('a list longer than one mount batch shows every row', async () => {
-  const tickers = Array.from({ length: 13 }, (_, index) => `T${index}`);
-  serveWatchlist(tickers, 100);
+describe('with more rows than two screens hold', () => {
+  beforeEach(async () => {
+    const tickers = Array.from({ length: 34 }, (_, index) => `T${index}`);
+    serveWatchlist(tickers, 100);
+    await openWatchlist();
+  });
 
-  await openWatchlist();
+  test('the last row is not mounted at first', () => {
+    expect(screen.queryByText('T33')).toBeNull();
+  });
 
-  expect(await screen.findByText('T12')).toBeOnTheScreen();
+  test('scrolling mounts the last row', async () => {
+    fireEvent.scroll(screen.getByTestId('watchlist'), { nativeEvent: { contentOffset: { y: 1000 } } });
+
+    expect(await screen.findByText('T33')).toBeOnTheScreen();
+  });
 });
 
 describe('with three rows', () => {

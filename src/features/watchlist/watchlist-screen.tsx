@@ -29,7 +29,7 @@ export function WatchlistScreen() {
       <Screen title={TITLE}>
         <SignInInvitation
           icon="star"
-          title="Follow the assets you care about"
+          title="Keep your assets in view."
           message="Sign in to keep a watchlist and see at a glance when the models change direction."
         />
       </Screen>
@@ -45,7 +45,7 @@ export function WatchlistScreen() {
   if (status === 'error') {
     return (
       <Screen title={TITLE}>
-        <ErrorState title="We couldn’t load your watchlist" onRetry={query.refetch} />
+        <ErrorState title="We couldn’t load your watchlist." onRetry={query.refetch} />
       </Screen>
     );
   }
