@@ -33,13 +33,13 @@ type ChartFrameProps<Point> = {
 export function ChartFrame<Point extends { date: string }>(props: ChartFrameProps<Point>) {
   const { summary, plotHeight, points, valueLabels, highlightedLabel, renderPlot, getReading } = props;
   const [width, setWidth] = useState(0);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
   const characterCount = Math.max(
     ...[...valueLabels, highlightedLabel].map((label) => label?.text.length ?? 0),
   );
-  const axisWidth =
-    characterCount * AXIS_CHARACTER_WIDTH * Math.min(fontScale, MAX_AXIS_FONT_SCALE) + AXIS_PADDING;
+  const axisWidth = characterCount * AXIS_CHARACTER_WIDTH * fontScale + AXIS_PADDING;
   const plotWidth = width - axisWidth;
+  const dates = points.map((point) => point.date);
   const visibleLabels = valueLabels.filter(
     ({ offset }) => !highlightedLabel || Math.abs(offset - highlightedLabel.offset) >= VALUE_LABEL_HEIGHT,
   );
@@ -65,10 +65,7 @@ export function ChartFrame<Point extends { date: string }>(props: ChartFrameProp
             <ValueLabel key={label.text} {...label} />
           ))}
           {highlightedLabel && <ValueLabel {...highlightedLabel} isHighlighted />}
-          {getDateLabels(
-            points.map((point) => point.date),
-            plotWidth,
-          ).map(({ text, offset }) => (
+          {getDateLabels(dates, plotWidth, fontScale).map(({ text, offset }) => (
             <Text
               key={offset}
               variant="axis"

@@ -83,3 +83,7 @@ test('a short series is labelled with its first and last date', () => {
 test('a label that would touch the previous one is left out', () => {
   expect(getTexts(getDateLabels(buildDates('2026-10-12', 90), 70))).toEqual(['Nov', 'Jan']);
 });
+
+test('large text skips month labels that fit at the regular size', () => {
+  expect(getTexts(getDateLabels(buildDates('2026-10-12', 90), 100, 1.3))).toEqual(['Nov', 'Jan']);
+});

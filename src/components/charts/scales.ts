@@ -47,7 +47,7 @@ export function getRoundTicks(range: Range): { value: number; text: string }[] {
 }
 
 /** Labels the first day of each month, or the first and last date when fewer than two months begin. */
-export function getDateLabels(dates: string[], width: number): AxisLabel[] {
+export function getDateLabels(dates: string[], width: number, fontScale = 1): AxisLabel[] {
   const points = dates.map((date, index) => ({ date, index }));
   const monthStarts = points.filter(
     ({ date, index }) => index > 0 && !dates[index - 1]?.startsWith(date.slice(0, 7)),
@@ -58,11 +58,12 @@ export function getDateLabels(dates: string[], width: number): AxisLabel[] {
     : points.filter(({ index }) => index === 0 || index === dates.length - 1);
   const formatLabel = hasMonths ? formatMarketMonth : formatMarketDate;
 
+  const minSpacing = MIN_DATE_LABEL_SPACING * fontScale;
   const labels: AxisLabel[] = [];
   for (const { date, index } of labelledPoints) {
     const offset = getPointX(index, dates.length, width);
     const previousOffset = labels.at(-1)?.offset ?? -Infinity;
-    if (offset - previousOffset >= MIN_DATE_LABEL_SPACING) labels.push({ text: formatLabel(date), offset });
+    if (offset - previousOffset >= minSpacing) labels.push({ text: formatLabel(date), offset });
   }
   return labels;
 }

@@ -65,7 +65,7 @@ export const AlertRow = memo(function AlertRow({ alert, isFirst, isLast, onPress
               variant="rowTitle"
               weight={weight}
               color={alert.read ? 'textSecondary' : 'textPrimary'}
-              numberOfLines={1}
+              numberOfLines={2}
               className="flex-1"
             >
               {title}

@@ -32,7 +32,7 @@ describe('states', () => {
   test('a guest is invited to sign in', async () => {
     await renderApp('/alerts');
 
-    expect(await screen.findByText('Hear when the outlook turns')).toBeOnTheScreen();
+    expect(await screen.findByText('Hear when a rating turns.')).toBeOnTheScreen();
   });
 
   test('a skeleton shows while the inbox loads', async () => {
@@ -51,7 +51,7 @@ describe('states', () => {
 
   test('a retry after an error shows the alerts', async () => {
     await openInbox({ status: 503 });
-    await screen.findByText('We couldn’t load your alerts');
+    await screen.findByText('We couldn’t load your alerts.');
 
     stubServer.setResponse('GET /alerts', buildPage([buildAlert()]));
     await pressButton('Try again');

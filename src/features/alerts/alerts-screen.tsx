@@ -28,7 +28,7 @@ export function AlertsScreen() {
       <Screen title={TITLE}>
         <SignInInvitation
           icon="bell"
-          title="Hear when the outlook turns"
+          title="Hear when a rating turns."
           message="Sign in to get one alert whenever the models change direction on an asset you follow."
         />
       </Screen>
@@ -44,7 +44,7 @@ export function AlertsScreen() {
   if (status === 'error') {
     return (
       <Screen title={TITLE}>
-        <ErrorState title="We couldn’t load your alerts" onRetry={query.refetch} />
+        <ErrorState title="We couldn’t load your alerts." onRetry={query.refetch} />
       </Screen>
     );
   }

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 
 import type { OpinionResponse, Rating } from '@/api/types';
@@ -6,6 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/components/ui/use-is-narrow-layout';
 import { useOpenPaywall } from '@/features/subscription/use-open-paywall';
 import { RATING_LABELS, RATING_SCALE } from '@/format/rating';
 import { colors } from '@/theme/colors';
@@ -38,29 +38,18 @@ export function ModelColumns({ opinions }: { opinions: OpinionResponse[] }) {
     >
       {opinions.map((opinion) => (
         <View key={opinion.id} className="grow" style={{ width: baseWidth * fontScale }}>
-          <ModelColumn
-            opinion={opinion}
-            heading={
-              <Text
-                variant="caption"
-                weight="semibold"
-                color="textSecondary"
-                numberOfLines={nameLineCount}
-                style={{ minHeight: nameLineCount * NAME_LINE_HEIGHT * fontScale }}
-              >
-                {opinion.modelName}
-              </Text>
-            }
-          />
+          <ModelColumn opinion={opinion} nameLineCount={nameLineCount} />
         </View>
       ))}
     </ScrollView>
   );
 }
 
-function ModelColumn({ opinion, heading }: { opinion: OpinionResponse; heading: ReactNode }) {
+function ModelColumn({ opinion, nameLineCount }: { opinion: OpinionResponse; nameLineCount: number }) {
   const { modelName, rating, confidence } = opinion;
   const openPaywall = useOpenPaywall();
+  const isNarrow = useIsNarrowLayout();
+  const heading = <ModelName name={modelName} lineCount={nameLineCount} />;
 
   if (!rating) {
     return (
@@ -86,7 +75,7 @@ function ModelColumn({ opinion, heading }: { opinion: OpinionResponse; heading: 
         <ModelRating rating={rating} />
         <View className="flex-row flex-wrap items-center gap-x-1">
           <Icon name="lock" size={13} />
-          <Text variant="axis">Confidence</Text>
+          <Text variant="axis">{isNarrow ? 'Locked' : 'Confidence'}</Text>
         </View>
       </Pressable>
     );
@@ -104,6 +93,21 @@ function ModelColumn({ opinion, heading }: { opinion: OpinionResponse; heading: 
       <ProgressBar percent={confidence} color="modelAccent" />
       <Text variant="axis">{`${confidence}% confident`}</Text>
     </View>
+  );
+}
+
+function ModelName({ name, lineCount }: { name: string; lineCount: number }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Text
+      variant="caption"
+      weight="semibold"
+      color="textSecondary"
+      numberOfLines={lineCount}
+      style={{ minHeight: lineCount * NAME_LINE_HEIGHT * fontScale }}
+    >
+      {name}
+    </Text>
   );
 }
 

@@ -43,7 +43,7 @@ export function OpinionCard({ analysis, opinions, asOf, onExplain }: OpinionCard
         />
         <IndexGauge definition={AI_OPINION_INDEX} values={analysis} />
       </Pressable>
-      <View accessible className="-mt-2 items-center">
+      <View accessible className="items-center">
         <Text variant="rowTitle" weight="semibold" className="text-center">
           {describeAgreement(analysis)}
         </Text>
@@ -55,12 +55,9 @@ export function OpinionCard({ analysis, opinions, asOf, onExplain }: OpinionCard
       {failedCount > 0 && (
         <View className="flex-row items-center gap-1.5">
           <Icon name="warning" size={16} color="warning" />
-          <Text
-            variant="caption"
-            weight="medium"
-            color="warning"
-            className="flex-1"
-          >{`${formatCount(failedCount, 'model')} unavailable`}</Text>
+          <Text variant="caption" weight="medium" color="warning" className="flex-1">
+            {`${formatCount(failedCount, 'model')} unavailable`}
+          </Text>
         </View>
       )}
     </Card>

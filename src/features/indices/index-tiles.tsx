@@ -26,7 +26,7 @@ export function IndexTiles({ values, onPress }: IndexTilesProps) {
             onPress={() => onPress(definition)}
             className="flex-1"
           >
-            <Card padding="none" className="gap-1 p-3">
+            <Card padding="none" className={`gap-1 py-3 ${isNarrow ? 'pl-2.5 pr-2' : 'px-3'}`}>
               <Text variant="caption" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
                 {definition.shortTitle}
               </Text>

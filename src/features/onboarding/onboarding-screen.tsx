@@ -30,7 +30,8 @@ const BENEFITS: { icon: IconName; title: string; description: string }[] = [
 const MIN_FULL_LAYOUT_HEIGHT = 740;
 
 export function OnboardingScreen({ onAccept }: { onAccept: () => void }) {
-  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
   return (
     <Screen hasBottomInset>
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow p-4">

@@ -10,7 +10,7 @@ export function NotFoundScreen() {
       <DetailHeader />
       <EmptyState
         icon="search"
-        title="We can't find that page"
+        title="We can’t find this page."
         message="The link you followed may be mistyped or out of date."
         action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
       />

@@ -5,7 +5,7 @@ export function RecoveryScreen({ onRetry }: { onRetry: () => void }) {
   return (
     <Screen hasBottomInset>
       <ErrorState
-        title="Something went wrong"
+        title="Something went wrong."
         message="Polyvane ran into a problem. Your watchlist and alerts are safe."
         onRetry={onRetry}
       />

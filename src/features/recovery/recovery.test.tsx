@@ -14,7 +14,7 @@ test('a render error caused by cached data is recoverable', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   stubServer.setResponse('GET /probe', { body: { text: null } });
   await renderProbeApp();
-  await screen.findByText('Something went wrong');
+  await screen.findByText('Something went wrong.');
 
   stubServer.setResponse('GET /probe', { body: { text: 'loaded' } });
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));

@@ -44,7 +44,7 @@ export function AssetRow({ asset }: { asset: RowAsset }) {
           <Text variant="caption" numberOfLines={1} className="shrink">
             {name}
           </Text>
-          <Text variant="caption" numberOfLines={1} className="shrink-0">
+          <Text variant="caption" className="shrink-0">
             {isNarrow ? asset.marketName : `\u00A0· ${asset.marketName}`}
           </Text>
         </View>
