@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { QueryClient } from '@tanstack/react-query';
 import { Slot } from 'expo-router';
 import { act, cleanup, renderRouter, waitFor } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
@@ -26,7 +27,7 @@ interface RenderOptions {
 
 type Routes = Parameters<typeof renderRouter>[0];
 
-let stopQueries = () => {};
+let runningQueryClient: QueryClient | undefined;
 
 /** Writes a value to the phone's storage; call it before rendering. */
 export function seedStoredValue<T>(definition: StoredValueDefinition<T>, value: T, userId?: string) {
@@ -36,15 +37,19 @@ export function seedStoredValue<T>(definition: StoredValueDefinition<T>, value: 
 /** Ends the app as a process kill does: no request is retried and no delayed cache write happens. */
 async function killApp() {
   cleanup();
-  await stopQueries();
+  await runningQueryClient?.cancelQueries();
   clearQueryTimers();
 }
 
-afterEach(killApp);
+afterEach(() => {
+  // A mutation that settles late would otherwise persist this test's queries into the next test's storage.
+  runningQueryClient?.clear();
+  return killApp();
+});
 
 async function launchApp(routes: Routes, initialUrl: string, services: Services) {
   const runtime = await restoreAppRuntime(services);
-  stopQueries = () => runtime.queryClient.cancelQueries();
+  runningQueryClient = runtime.queryClient;
   const view = renderRouter(routes, {
     initialUrl,
     wrapper: ({ children }) => (

@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 
 // With a cold transform cache, the first render exceeds the default of 1 s.
 configure({ asyncUtilTimeout: 15_000 });
@@ -14,6 +14,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 // On Android each symbol loads its font and then sets state, outside the test's act() calls.
 jest.mock('expo-symbols', () => ({ SymbolView: 'SymbolView' }));
+// Each iOS sheet mounts React Native's development overlay, which sets state from a timer.
+jest.mock('react-native/Libraries/LogBox/LogBoxNotificationContainer', () => () => null);
 jest.mock('expo-network', () => ({ useNetworkState: jest.requireActual('./network').useNetworkState }));
 jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(),
@@ -43,3 +45,6 @@ beforeEach(async () => {
   jest.clearAllMocks();
   await AsyncStorage.clear();
 });
+
+// The library's own hook, which runs after this one, yields to timers and responses before it unmounts.
+afterEach(() => cleanup());
