@@ -62,7 +62,7 @@ export function SignInScreen() {
           </Text>
         </View>
         <View className="gap-3">
-          {failure && <Notice message={FAILURE_MESSAGES[failure]} />}
+          {failure && <Notice isAnnounced message={FAILURE_MESSAGES[failure]} />}
           <Button
             label={failure ? 'Try again' : 'Continue with email'}
             isLoading={isPending}
