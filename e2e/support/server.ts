@@ -1,8 +1,8 @@
-import axios from 'axios';
+import { create as createHttpClient } from 'axios';
 
 import { API_URL } from './addresses';
 
-const apiClient = axios.create({ baseURL: API_URL, proxy: false });
+const apiClient = createHttpClient({ baseURL: API_URL, proxy: false });
 
 /** A model's rating and confidence, or null for a model that fails. */
 type Reply = [rating: string, confidence: number] | null;
