@@ -17,6 +17,7 @@ from polyvane.push.outbox import (
     PUSH_LIFETIME,
     ClaimedPush,
     claim_due_pushes,
+    delete_locked_push,
     delete_pushes,
     reschedule_pushes,
 )
@@ -53,9 +54,9 @@ async def deliver_due_pushes(
 async def delete_expired_pushes(engine: AsyncEngine, now: datetime) -> None:
     """Delete the pushes that no service accepted within their lifetime. Their alerts stay in the inbox."""
     async with engine.begin() as connection:
-        expired_count = await delete_pushes(connection, QueuedPush.expires_at <= now)
-    if expired_count:
-        logger.warning("pushes_expired", push_count=expired_count)
+        expired_ids = await delete_pushes(connection, QueuedPush.expires_at <= now)
+    if expired_ids:
+        logger.warning("pushes_expired", push_count=len(expired_ids))
 
 
 async def drain_platform(engine: AsyncEngine, platform: Platform, sender: PushSender, clock: Clock) -> int:
@@ -116,9 +117,13 @@ async def settle_attempts(engine: AsyncEngine, attempts: Sequence[Attempt], now:
         else:
             finished_ids.append(push.id)
     async with engine.begin() as connection:
-        await delete_pushes(connection, QueuedPush.id.in_(finished_ids))
+        deleted_ids = await delete_pushes(connection, QueuedPush.id.in_(finished_ids))
         for delay, push_ids in deferred_ids_by_delay.items():
             await reschedule_pushes(connection, push_ids, now + delay)
+    # A claim that raced with this batch's locks its rows without claiming them. They must not stay queued.
+    for push_id in set(finished_ids) - deleted_ids:
+        async with engine.begin() as connection:
+            await delete_locked_push(connection, push_id)
 
 
 async def delete_unregistered_devices(

@@ -1,7 +1,7 @@
 """The statements that queue, claim and settle pushes.
 
-Each one skips locked rows, so none can deadlock with a sign-out or an account deletion: a row that such a
-transaction has locked is about to be deleted.
+A statement on several pushes skips the locked ones, so that it cannot deadlock with a sign-out or an account
+deletion, which lock the same rows in another order.
 """
 
 from collections.abc import Collection
@@ -130,7 +130,12 @@ async def reschedule_pushes(connection: AsyncConnection, push_ids: Collection[in
     )
 
 
-async def delete_pushes(connection: AsyncConnection, condition: ColumnElement[bool]) -> int:
-    """Delete the pushes that meet `condition`, and return their count."""
+async def delete_pushes(connection: AsyncConnection, condition: ColumnElement[bool]) -> set[int]:
+    """Delete the unlocked pushes that meet `condition`, and return their ids."""
     statement = delete(QueuedPush).where(QueuedPush.id.in_(select_unlocked_push_ids(condition)))
-    return (await connection.execute(statement)).rowcount
+    return set(await connection.scalars(statement.returning(QueuedPush.id)))
+
+
+async def delete_locked_push(connection: AsyncConnection, push_id: int) -> None:
+    """Wait for the lock on `push_id` and delete it. To rule out a deadlock, hold no other lock."""
+    await connection.execute(delete(QueuedPush).where(QueuedPush.id == push_id))

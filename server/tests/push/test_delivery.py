@@ -2,7 +2,7 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 from sqlalchemy.exc import OperationalError
 
 from polyvane.alerts.tables import AlertRecord
@@ -134,6 +134,24 @@ async def test_uncommitted_claim_does_not_block_another_deliverer(scenario, engi
         await claim_due_pushes(connection, Platform.IOS, clock(), limit=5)
 
         assert len(await scenario.deliver()) == backlog_size - 5
+
+
+async def test_accepted_push_that_a_racing_claim_has_locked_is_not_sent_again(
+    scenario, engine, clock, headers
+):
+    async with engine.begin() as racing_connection:
+
+        class LockingSender(RecordingSender):
+            async def send(self, message):
+                await racing_connection.execute(select(QueuedPush).with_for_update())
+                return await super().send(message)
+
+        delivering = await scenario.start_blocked(scenario.deliver(LockingSender()))
+    await delivering
+
+    clock.now += CLAIM_DURATION
+
+    assert await scenario.deliver() == []
 
 
 async def test_unconfigured_channel_keeps_its_pushes_and_blocks_no_other(scenario, factory, asset_id):
