@@ -1,10 +1,11 @@
 """The SQLAlchemy engine and the declarative base of every table."""
 
+from collections.abc import Iterable, Sequence
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
-from sqlalchemy import URL, DateTime, Double, Enum, MetaData, Text, make_url
+from sqlalchemy import ARRAY, URL, BindParameter, DateTime, Double, Enum, MetaData, Text, literal, make_url
 from sqlalchemy import exc as sqlalchemy_errors
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -48,10 +49,17 @@ class Base(DeclarativeBase):
     }
 
 
+def bind_text_array(values: Iterable[str]) -> BindParameter[Sequence[str]]:
+    """Bind `values` as one parameter. `in_` binds one each, and a statement can have only 65,535."""
+    return literal(list(values), ARRAY(Text))
+
+
 def parse_database_url(database_url: str) -> URL:
     """Parse a `postgresql://` or `postgres://` URL, with its libpq options intact."""
     try:
-        url = make_url(database_url)
+        url = make_url(database_url).set(drivername="postgresql+psycopg")
+        # Validates the `host` and `port` options.
+        url.get_dialect()().create_connect_args(url)
     except (sqlalchemy_errors.ArgumentError, ValueError):
         url = None
     # The parser's and the resolver's errors would quote the part of a password that they took for an address.
@@ -60,7 +68,7 @@ def parse_database_url(database_url: str) -> URL:
             "DATABASE_URL must have the form postgresql://user:password@host:port/database, "
             "with special characters in the password percent-encoded"
         )
-    return url.set(drivername="postgresql+psycopg", query={**DEFAULT_CONNECTION_OPTIONS, **url.query})
+    return url.set(query={**DEFAULT_CONNECTION_OPTIONS, **url.query})
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:

@@ -28,6 +28,7 @@ async def sql_ascii_engine(database_url):
         "postgresql://polyvane:secret/polyvane",
         "postgresql://polyvane:top@secret@127.0.0.1/polyvane",
         "postgresql://polyvane:secret@127.0.0.1:port/polyvane",
+        "postgresql://polyvane:secret@127.0.0.1/polyvane?port=abc",
     ],
 )
 def test_malformed_url_is_refused_without_its_password(malformed_url):

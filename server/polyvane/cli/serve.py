@@ -15,6 +15,7 @@ from polyvane.billing.stores import open_stores
 from polyvane.cli.startup import open_database
 from polyvane.clock import get_utc_now
 from polyvane.configuration.file import Configuration, load_configuration
+from polyvane.errors import PolyvaneError
 from polyvane.logs import configure_logging
 from polyvane.settings import load_settings
 
@@ -26,10 +27,19 @@ def serve(
     host: Annotated[str, typer.Option(help="The address to listen on.")] = "127.0.0.1",
 ) -> None:
     """Serve the API."""
+    require_valid_host(host)
     configure_logging()
     settings = load_settings(ApiSettings)
     configuration = load_configuration(settings.configuration_path)
     uvloop.run(serve_api(settings, configuration, host, port))
+
+
+def require_valid_host(host: str) -> None:
+    # uvicorn reports a name that does not resolve, but not one that the resolver cannot encode.
+    try:
+        host.encode("idna")
+    except UnicodeError:
+        raise PolyvaneError(f"--host {host!r} is not a valid host name or IP address") from None
 
 
 async def serve_api(settings: ApiSettings, configuration: Configuration, host: str, port: int) -> None:

@@ -36,6 +36,11 @@ async def test_an_unreachable_database_exits_1_and_names_the_setting(deployment,
     assert (result.exit_code, "Cannot use the database at DATABASE_URL" in result.stderr) == (1, True)
 
 
+async def test_serve_refuses_a_malformed_host(deployment):
+    result = await deployment.invoke("serve", "--host", "a..b")
+    assert (result.exit_code, "--host 'a..b'" in result.stderr) == (1, True)
+
+
 async def test_list_runs_shows_the_most_recent_attempt_first(deployment):
     await deployment.invoke("run-analysis", "US", "--date", "2024-06-27")
     await deployment.invoke("run-analysis", "US")
@@ -46,14 +51,21 @@ async def test_list_runs_shows_the_most_recent_attempt_first(deployment):
     assert headings == ["US 2024-06-28", "US 2024-06-27"]
 
 
-async def test_list_runs_explains_failed_opinions_and_skipped_assets(deployment):
-    deployment.list_asset("NEW", [100.0] * 10)
+async def test_list_runs_explains_failed_opinions(deployment):
     deployment.chat_server.responses["A"] = JSONResponse({"error": {"type": "insufficient_quota"}}, 429)
     await deployment.invoke("run-analysis", "US")
 
     result = await deployment.invoke("list-runs")
 
     assert "Model A: 1 × Quota exhausted (HTTP 429)" in result.stdout
+
+
+async def test_list_runs_explains_skipped_assets(deployment):
+    deployment.list_asset("NEW", [100.0] * 10)
+    await deployment.invoke("run-analysis", "US")
+
+    result = await deployment.invoke("list-runs")
+
     assert "Skipped 1 for fewer than 50 candles" in result.stdout
 
 
