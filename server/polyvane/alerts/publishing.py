@@ -5,12 +5,10 @@ from datetime import datetime
 from typing import Any
 
 from sqlalchemy import (
-    ARRAY,
     CTE,
     ColumnElement,
     Select,
     SQLColumnExpression,
-    Text,
     any_,
     bindparam,
     case,
@@ -29,6 +27,7 @@ from polyvane.alerts.tables import AlertKind, AlertRecord
 from polyvane.analysis.tables import AnalysisRun, AssetAnalysis
 from polyvane.assets.rows import MAX_ANALYSIS_AGE
 from polyvane.assets.tables import Asset
+from polyvane.database import bind_text_array
 from polyvane.push.outbox import build_push_insert
 from polyvane.ratings import RATING_DIRECTIONS
 from polyvane.watchlist.limits import is_watch_item_unpaused
@@ -109,7 +108,7 @@ def select_current_ratings(run_id: int, asset_ids: Collection[str]) -> CTE:
         )
         .where(
             AssetAnalysis.run_id == run_id,
-            AssetAnalysis.asset_id == any_(literal(list(asset_ids), ARRAY(Text))),
+            AssetAnalysis.asset_id == any_(bind_text_array(asset_ids)),
             AssetAnalysis.date == other_dates.scalar_subquery(),
         )
         .cte("current_ratings")

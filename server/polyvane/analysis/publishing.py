@@ -5,7 +5,7 @@ from collections.abc import Mapping
 from dataclasses import asdict
 from datetime import datetime
 
-from sqlalchemy import ARRAY, Text, any_, exists, literal, select, tuple_, update
+from sqlalchemy import any_, exists, select, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -20,6 +20,7 @@ from polyvane.analysis.scoring import (
 )
 from polyvane.analysis.selection import RunPlan
 from polyvane.analysis.tables import AnalysisRun, AssetAnalysis, MarketIndex
+from polyvane.database import bind_text_array
 from polyvane.opinions.tables import ModelOpinion, OpinionStatus
 from polyvane.ratings import get_rating
 
@@ -74,7 +75,7 @@ async def update_core_membership(connection: AsyncConnection, run_id: int, plan:
     Late candles can make an asset a core asset between attempts. If a star had it analysed before, it
     would otherwise stay out of the market index, and so the star would have moved the index.
     """
-    is_core = AssetAnalysis.asset_id == any_(literal(plan.core_asset_ids, ARRAY(Text)))
+    is_core = AssetAnalysis.asset_id == any_(bind_text_array(plan.core_asset_ids))
     await connection.execute(
         update(AssetAnalysis)
         .where(AssetAnalysis.run_id == run_id, AssetAnalysis.is_core.is_distinct_from(is_core))

@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 
-from sqlalchemy import ARRAY, Text, any_, exists, literal, select
+from sqlalchemy import any_, exists, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from polyvane.analysis.eligibility import SkipReason, find_skip_reason
@@ -13,6 +13,7 @@ from polyvane.analysis.tables import AnalysisRun, AssetAnalysis
 from polyvane.assets.tables import Asset
 from polyvane.candles.queries import list_core_asset_ids, load_candle_windows
 from polyvane.configuration.markets import MarketDefinition
+from polyvane.database import bind_text_array
 from polyvane.opinions.prompt import build_prompt
 from polyvane.opinions.tables import ModelOpinion, OpinionStatus
 from polyvane.watchlist.queries import list_watched_asset_ids
@@ -65,7 +66,7 @@ async def load_unanalysed_tickers(
 ) -> dict[str, str]:
     """Map the id of each listed asset among `asset_ids` that has no analysis of that date to its ticker."""
     statement = select(Asset.id, Asset.ticker).where(
-        Asset.id == any_(literal(asset_ids, ARRAY(Text))),
+        Asset.id == any_(bind_text_array(asset_ids)),
         Asset.listed,
         ~exists().where(AssetAnalysis.asset_id == Asset.id, AssetAnalysis.date == trading_date),
     )

@@ -37,7 +37,7 @@ class AnalysisRun(Base):
 
 
 class AssetAnalysis(Base):
-    """A published analysis, which never changes. An asset's current analysis is its latest by `date`."""
+    """A published analysis, whose scores never change. An asset's current one is its latest by `date`."""
 
     __tablename__ = "asset_analyses"
 

@@ -38,7 +38,7 @@ Now = Annotated[datetime, Depends(get_now)]
 # For a handler that commits more than once, or calls another service between its queries.
 Engine = Annotated[AsyncEngine, Depends(get_engine)]
 
-# For a handler that waits for a cache, and must hold no connection meanwhile.
+# For a handler that waits for the search index, and must hold no connection meanwhile.
 ReadEngine = Annotated[AsyncEngine, Depends(get_read_engine)]
 
 # The "function" scope commits before the response is sent, so a failed commit is never reported as success.

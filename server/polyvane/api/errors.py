@@ -12,7 +12,7 @@ from starlette.exceptions import HTTPException
 from polyvane.api.schemas import ErrorResponse
 from polyvane.database import DATABASE_OUTAGE_ERRORS
 
-logger = structlog.get_logger()
+logger = structlog.get_logger(__name__)
 
 # Python 3.13 renamed these statuses. Error codes and the OpenAPI file must not depend on its version.
 STATUS_PHRASES = {

@@ -4,12 +4,13 @@ from collections.abc import Sequence
 from dataclasses import asdict
 from uuid import UUID, uuid5
 
-from sqlalchemy import ARRAY, Text, all_, literal, tuple_, update
+from sqlalchemy import all_, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from polyvane.assets.tables import Asset
 from polyvane.candles.source import CandleSourceError, ListedAsset
+from polyvane.database import bind_text_array
 from polyvane.markets.registry import increment_market_revision
 
 ASSET_ID_NAMESPACE = UUID("6f1d0c52-8a0e-4c57-9a55-3b1f6f6e7d21")
@@ -41,7 +42,7 @@ async def store_listing(
         ),
         rows,
     )
-    listed_ids = literal([row["id"] for row in rows], ARRAY(Text))
+    listed_ids = bind_text_array(row["id"] for row in rows)
     await connection.execute(
         update(Asset)
         .where(Asset.market_id == market_id, Asset.listed, Asset.id != all_(listed_ids))

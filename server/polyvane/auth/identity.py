@@ -6,7 +6,7 @@ from ipaddress import IPv6Address, IPv6Network, ip_address
 from email_validator import EmailNotValidError, validate_email
 
 
-def normalise_address(text: str) -> str | None:
+def normalize_address(text: str) -> str | None:
     """Return the address in lower-case ASCII, or None when `text` is not a valid email address."""
     # A mail header would decode "=?" as the start of an RFC 2047 encoded word.
     if "=?" in text:
@@ -18,7 +18,7 @@ def normalise_address(text: str) -> str | None:
     return f"{validated.local_part}@{validated.ascii_domain}".lower()
 
 
-def normalise_client_address(host: str) -> str:
+def normalize_client_address(host: str) -> str:
     """Return the /64 network of an IPv6 `host`, since one subscriber controls all of it."""
     try:
         address = ip_address(host)
@@ -38,7 +38,7 @@ def compute_user_id(key: str, address: str) -> str:
 
 
 def compute_client_hash(key: str, host: str) -> str:
-    return compute_keyed_hash(key, "client", normalise_client_address(host))
+    return compute_keyed_hash(key, "client", normalize_client_address(host))
 
 
 def compute_code_hash(key: str, code_challenge: str, code: str) -> str:

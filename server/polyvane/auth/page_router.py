@@ -12,7 +12,7 @@ from fastapi.responses import RedirectResponse
 from polyvane.api.dependencies import Engine, Now
 from polyvane.auth.authorization_codes import create_authorization_code
 from polyvane.auth.codes import CodeCheck, parse_code, redeem_code, send_code
-from polyvane.auth.identity import compute_code_hash, compute_user_id, normalise_address
+from polyvane.auth.identity import compute_code_hash, compute_user_id, normalize_address
 from polyvane.auth.mail import MailUnavailableError, RecipientRefusedError
 from polyvane.auth.mail_limits import MailLimitError
 from polyvane.auth.pages import InvalidSignInLinkError, Notice, SignInPage, SignInPageRoute
@@ -60,7 +60,7 @@ async def submit_email(
     email: FormField = "",
     resend: FormField = "",
 ) -> Response:
-    address = normalise_address(email)
+    address = normalize_address(email)
     if address is None:
         return page.render_email_form(email, INVALID_ADDRESS)
     # After a failed resend the earlier code still works, so its form stays.
@@ -92,7 +92,7 @@ async def submit_email(
 async def submit_code(
     page: Page, services: SignIn, engine: Engine, now: Now, email: FormField = "", code: FormField = ""
 ) -> Response:
-    address = normalise_address(email)
+    address = normalize_address(email)
     if address is None:
         return page.render_email_form(email, INVALID_ADDRESS)
     digits = parse_code(code)

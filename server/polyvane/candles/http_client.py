@@ -10,6 +10,7 @@ from aiolimiter import AsyncLimiter
 from tenacity import AsyncRetrying, retry_if_exception_type, stop_after_attempt, wait_exponential
 
 from polyvane.candles.source import CandleSourceError, SourceUnavailableError
+from polyvane.retry_after import parse_retry_after
 
 MAX_BODY_BYTES = 20 * 1024 * 1024
 TIMEOUT_SECONDS = 30.0
@@ -131,8 +132,7 @@ class SourceHttpClient:
             return
         status = response.status_code
         message = f"{location} answered HTTP {status}"
-        retry_after = response.headers.get("Retry-After", "")
-        retry_seconds = int(retry_after) if retry_after.isdecimal() else 0
+        retry_seconds = parse_retry_after(response.headers) or 0
         if status == 451:
             raise SourceUnavailableError(
                 f"{message}: the source is restricted in this server's location. "
@@ -142,7 +142,7 @@ class SourceHttpClient:
             ban_seconds = retry_seconds or DEFAULT_BAN_SECONDS
             self.banned_until = time.monotonic() + ban_seconds
             raise SourceUnavailableError(
-                f"{message}: this IP address is banned for {ban_seconds} s after too many requests. "
+                f"{message}: this IP address is banned for {ban_seconds:.0f} s after too many requests. "
                 "Lower max_requests_per_second"
             )
         if status == 429:

@@ -3,7 +3,7 @@
 import datetime
 from collections.abc import Iterable, Mapping, Sequence
 
-from sqlalchemy import ARRAY, Date, Executable, Text, any_, func, literal, select, true
+from sqlalchemy import ARRAY, Date, Executable, any_, func, literal, select, true
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.sql.selectable import LateralFromClause
 
@@ -11,6 +11,7 @@ from polyvane.assets.tables import Asset
 from polyvane.candles.source import CANDLE_WINDOW_SIZE, Candle
 from polyvane.candles.tables import StoredCandle
 from polyvane.configuration.markets import MarketDefinition
+from polyvane.database import bind_text_array
 
 TRADED_VALUE_CANDLE_COUNT = 20
 TRADING_DATE_CANDIDATE_COUNT = 10
@@ -74,7 +75,7 @@ async def load_candle_windows(
     statement = (
         select(Asset.id, *candles.c)
         .join_from(Asset, candles, true())
-        .where(Asset.id == any_(literal(list(asset_ids), ARRAY(Text))))
+        .where(Asset.id == any_(bind_text_array(asset_ids)))
         .order_by(Asset.id, candles.c.date)
     )
     return await group_candles(connection, statement, asset_ids)
@@ -85,7 +86,7 @@ async def load_candles_since(
 ) -> dict[str, list[Candle]]:
     """Return the candles of each asset id in `first_dates` from its date on, oldest first."""
     bounds = (
-        func.unnest(literal(list(first_dates), ARRAY(Text)), literal(list(first_dates.values()), ARRAY(Date)))
+        func.unnest(bind_text_array(first_dates), literal(list(first_dates.values()), ARRAY(Date)))
         .table_valued("asset_id", "first_date")
         .render_derived()
     )

@@ -6,7 +6,7 @@ import typer
 
 from polyvane.accounts.queries import delete_user
 from polyvane.api.settings import AccountSettings
-from polyvane.auth.identity import compute_user_id, normalise_address
+from polyvane.auth.identity import compute_user_id, normalize_address
 from polyvane.cli.output import print_text
 from polyvane.cli.startup import open_database
 from polyvane.errors import PolyvaneError
@@ -17,7 +17,7 @@ def delete_account() -> None:
     """Delete the account of an email address. Needs POLYVANE_EMAIL_HASH_KEY."""
     settings = load_settings(AccountSettings)
     # A prompt keeps the address out of the shell history and the process list.
-    address = normalise_address(typer.prompt("Email address"))
+    address = normalize_address(typer.prompt("Email address"))
     if address is None:
         raise PolyvaneError("The input is not a valid email address.")
     typer.confirm(f"Permanently delete the account of {address}?", abort=True)

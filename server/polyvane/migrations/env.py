@@ -13,7 +13,7 @@ MIGRATION_LOCK_ID = 7_001
 
 database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
 with create_engine(parse_database_url(database_url), poolclass=NullPool).begin() as connection:
-    # Replicas that migrate at start-up take turns.
+    # Serialises the migrations of replicas that start at the same time.
     connection.execute(select(func.pg_advisory_xact_lock(MIGRATION_LOCK_ID)))
     context.configure(connection=connection, target_metadata=load_metadata())
     context.run_migrations()

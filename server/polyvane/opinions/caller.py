@@ -1,4 +1,4 @@
-"""Asks one model for opinions during one run: both kinds of retry, and disabling a dead model."""
+"""Asks one model for opinions during one run: transport and parse retries, and disabling on failure."""
 
 from collections.abc import Iterable
 from dataclasses import dataclass

@@ -7,7 +7,7 @@ from typing import Any
 
 from polyvane.opinions.failures import TransientModelError, classify_failure
 
-# Larger usage figures are nonsense, and their sum could overflow the column.
+# Larger token counts are invalid, and their sum could overflow the column.
 MAX_TOKEN_COUNT = 10_000_000
 TRANSIENT_FINISH_REASONS = ("error", "aborted", "insufficient_system_resource")
 

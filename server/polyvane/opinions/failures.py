@@ -3,12 +3,10 @@
 import json
 import re
 from collections.abc import Mapping
-from datetime import UTC
-from email.utils import parsedate_to_datetime
 from typing import Any
 
-from polyvane.clock import get_utc_now
 from polyvane.opinions.text import clean_text
+from polyvane.retry_after import parse_retry_after
 
 MAX_MESSAGE_LENGTH = 200
 TRANSIENT_STATUS_CODES = {408, 409, 429}
@@ -20,7 +18,6 @@ EXHAUSTED_QUOTA_PATTERN = re.compile(
     r"insufficient_quota|quota[ _]exhausted|credit.balance|spend_limit|usage.limit|PerDay", re.IGNORECASE
 )
 RETRY_DELAY_PATTERN = re.compile(r'"retryDelay": "([0-9]+(?:\.[0-9]+)?)s"')
-NUMBER_PATTERN = re.compile(r"[0-9]+(\.[0-9]+)?")
 
 
 class ModelCallError(Exception):
@@ -37,19 +34,6 @@ class TransientModelError(ModelCallError):
 
 class ModelUnavailableError(ModelCallError):
     """Every further call of this run would fail too."""
-
-
-def parse_retry_after(headers: Mapping[str, str]) -> float | None:
-    """Return the delay that `headers` ask for in seconds, or None when they name no valid one."""
-    if NUMBER_PATTERN.fullmatch(milliseconds := headers.get("retry-after-ms", "")):
-        return float(milliseconds) / 1000
-    if NUMBER_PATTERN.fullmatch(retry_after := headers.get("retry-after", "")):
-        return float(retry_after)
-    try:
-        retry_at = parsedate_to_datetime(retry_after)
-    except (ValueError, OverflowError):
-        return None
-    return max(0, (retry_at.replace(tzinfo=retry_at.tzinfo or UTC) - get_utc_now()).total_seconds())
 
 
 def describe_failure(status_code: int, error: Any, api_key: str | None) -> str:

@@ -1,4 +1,4 @@
-"""Stores and reads the opinions of a run."""
+"""Stores the opinions of a run."""
 
 from collections.abc import Sequence
 from typing import Any

@@ -1,4 +1,4 @@
-"""Makes text from outside safe to store and to show."""
+"""Makes untrusted text safe to store and to show."""
 
 import unicodedata
 

@@ -13,6 +13,7 @@ from polyvane.errors import PolyvaneError
 from polyvane.google_oauth import GoogleApiClient, GoogleAuthError, load_service_account
 from polyvane.push.messages import PushMessage
 from polyvane.push.sender import PushOutcome, PushResult
+from polyvane.retry_after import parse_retry_after
 
 MESSAGING_SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
 # The notification channel that the app creates.
@@ -96,6 +97,6 @@ def classify_response(response: httpx2.Response) -> PushResult:
 
 
 def get_retry_after(response: httpx2.Response) -> timedelta:
-    header = response.headers.get("retry-after", "")
+    seconds = parse_retry_after(response.headers)
     default_seconds = QUOTA_RETRY_SECONDS if response.status_code == HTTPStatus.TOO_MANY_REQUESTS else 0
-    return timedelta(seconds=int(header) if header.isdecimal() else default_seconds)
+    return timedelta(seconds=default_seconds if seconds is None else seconds)

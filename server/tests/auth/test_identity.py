@@ -3,7 +3,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 from sqlalchemy import select
 
-from polyvane.auth.identity import compute_client_hash, compute_user_id, normalise_address
+from polyvane.auth.identity import compute_client_hash, compute_user_id, normalize_address
 from polyvane.auth.smtp_mailer import build_sign_in_mail
 from polyvane.migrations.metadata import load_metadata
 from tests.auth.sign_in_flow import ADDRESS
@@ -24,12 +24,12 @@ from tests.auth.sign_in_flow import ADDRESS
     ],
 )
 def test_address_is_normalised_or_refused(text, expected_address):
-    assert normalise_address(text) == expected_address
+    assert normalize_address(text) == expected_address
 
 
 @given(st.emails() | st.text())
 def test_accepted_address_is_the_only_recipient_of_its_mail(text):
-    address = normalise_address(text)
+    address = normalize_address(text)
 
     if address is not None:
         recipients = build_sign_in_mail("hello@example.com", address, "123456")["To"].addresses

@@ -4,7 +4,6 @@ from email.utils import format_datetime
 
 import pytest
 
-from polyvane.clock import get_utc_now
 from polyvane.opinions.completions import ChatReply, read_completion
 from polyvane.opinions.failures import ModelCallError, ModelUnavailableError, TransientModelError
 
@@ -116,9 +115,10 @@ def test_the_retry_delay_comes_from_the_headers(headers, expected):
     assert catch_failure(429, headers=headers).retry_after_seconds == expected
 
 
-def test_retry_after_can_be_a_future_date():
-    headers = {"retry-after": format_datetime(get_utc_now() + timedelta(seconds=100), usegmt=True)}
-    assert catch_failure(503, headers=headers).retry_after_seconds == pytest.approx(100, abs=30)
+def test_retry_after_can_be_a_future_date(clock, monkeypatch):
+    monkeypatch.setattr("polyvane.retry_after.get_utc_now", clock)
+    headers = {"retry-after": format_datetime(clock() + timedelta(seconds=100), usegmt=True)}
+    assert catch_failure(503, headers=headers).retry_after_seconds == 100
 
 
 def test_the_retry_delay_can_come_from_the_error_details():
