@@ -16,10 +16,15 @@ async def test_guest_has_no_account(client, method):
     assert (await client.request(method, "/account", json={})).status_code == 401
 
 
-async def test_new_account_is_free_with_push_on_and_the_digest_off(client, factory):
+async def test_new_account_is_free(client, factory):
     account = (await client.get("/account", headers=await factory.sign_in())).json()
 
     assert (account["tier"], account["subscription"]) == ("free", None)
+
+
+async def test_new_account_has_push_on_and_the_digest_off(client, factory):
+    account = (await client.get("/account", headers=await factory.sign_in())).json()
+
     assert (account["pushEnabled"], account["digestEnabled"]) == (True, False)
 
 

@@ -3,12 +3,11 @@
 import asyncio
 from datetime import timedelta
 
-from sqlalchemy import insert, select, text, update
+from sqlalchemy import select, text, update
 
 from polyvane.accounts.tables import User
 from polyvane.alerts.publishing import create_run_alerts
 from polyvane.alerts.tables import AlertRecord
-from polyvane.analysis.tables import AssetAnalysis
 from polyvane.push.delivery import deliver_due_pushes
 from polyvane.push.sender import PushOutcome, PushResult
 from polyvane.push.tables import Platform
@@ -74,22 +73,11 @@ class Scenario:
             await self.publish_on(connection, run_id, ratings, day, include_digest)
 
     async def publish_on(self, connection, run_id, ratings, day=0, include_digest=True):
+        date = TRADING_DATE + timedelta(days=day)
         for asset_id, rating in ratings.items():
-            values = {
-                "asset_id": asset_id,
-                "date": TRADING_DATE + timedelta(days=day),
-                "run_id": run_id,
-                "ai_opinion": AI_OPINIONS[rating],
-                "rating": rating,
-                "volume_index": 50,
-                "trend_index": 50,
-                "volatility_index": 50,
-                "models_ok": 3,
-                "change_pct": 1.0,
-                "is_core": True,
-                "analysed_at": self.clock(),
-            }
-            await connection.execute(insert(AssetAnalysis), values)
+            await connection.execute(
+                self.factory.build_analysis_insert(asset_id, run_id, AI_OPINIONS[rating], date)
+            )
         await create_run_alerts(
             connection,
             run_id=run_id,

@@ -9,7 +9,7 @@ from tests.candles.builders import MemorySource, build_candles, days_before, hal
 IMPORTS = st.lists(st.tuples(st.integers(0, 400), st.booleans()), min_size=2, max_size=4)
 
 
-@settings(max_examples=15, suppress_health_check=[HealthCheck.function_scoped_fixture])
+@settings(max_examples=15, suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow])
 @given(imports=IMPORTS)
 async def test_stored_candles_are_one_unbroken_range_of_the_current_history(
     factory, run_import, load_stored_candles, imports

@@ -3,11 +3,9 @@
 import asyncio
 import logging
 import os
-import sys
 from collections import Counter
 from contextlib import asynccontextmanager
 from datetime import date
-from pathlib import Path
 
 import pytest
 import structlog
@@ -16,6 +14,7 @@ from starlette.responses import JSONResponse
 from starlette.routing import Route
 from typer.testing import CliRunner
 
+from benchmarks.processes import POLYVANE_EXECUTABLE
 from polyvane.cli.main import cli
 from polyvane.clock import get_utc_now
 from tests.opinions.stand_ins import build_content
@@ -92,7 +91,7 @@ class Deployment:
     @asynccontextmanager
     async def start_process(self, *arguments):
         process = await asyncio.create_subprocess_exec(
-            Path(sys.executable).with_name("polyvane"),
+            POLYVANE_EXECUTABLE,
             *arguments,
             env=os.environ | self.environment,
             stderr=asyncio.subprocess.PIPE,

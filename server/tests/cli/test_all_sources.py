@@ -1,19 +1,16 @@
 """Each market of the example configuration, from its real adapter to the API, through the command."""
 
 from contextlib import AsyncExitStack
-from datetime import timedelta
 from pathlib import Path
 
 import pytest
 
-from polyvane.clock import get_utc_now
 from tests.analysis.scenario import build_candles
 from tests.candles.exchange_servers import EXCHANGE_SERVERS
+from tests.cli.deployment import LAST_DATE
 from tests.support.http_server import serve_on_loopback
 
 EXAMPLE_PATH = Path(__file__).parents[2] / "config.example.toml"
-# Two days ago has closed in every time zone.
-LAST_DATE = get_utc_now().date() - timedelta(days=2)
 CANDLES = build_candles([100.0 + index for index in range(60)], last_date=LAST_DATE)
 EXCHANGE_SYMBOLS = {"upbit": "KRW-BTC", "bithumb": "KRW-BTC", "okx": "BTC-USDT-SWAP", "binance": "BTCUSDT"}
 

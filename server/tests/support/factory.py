@@ -93,6 +93,10 @@ class Factory:
         """Publish an analysis without alerts, and return the id of its run."""
         market_id = (await self.execute(select(Asset.market_id).where(Asset.id == asset_id))).scalar_one()
         run_id = await self.create_run(market_id, date)
+        await self.execute(self.build_analysis_insert(asset_id, run_id, ai_opinion, date, **values))
+        return run_id
+
+    def build_analysis_insert(self, asset_id, run_id, ai_opinion, date, **values):
         defaults = {
             "rating": get_rating(ai_opinion),
             "volume_index": 50,
@@ -103,12 +107,9 @@ class Factory:
             "is_core": True,
             "analysed_at": self.clock(),
         }
-        await self.execute(
-            insert(AssetAnalysis).values(
-                asset_id=asset_id, date=date, run_id=run_id, ai_opinion=ai_opinion, **(defaults | values)
-            )
+        return insert(AssetAnalysis).values(
+            asset_id=asset_id, date=date, run_id=run_id, ai_opinion=ai_opinion, **(defaults | values)
         )
-        return run_id
 
     async def sign_in(self, user_id="user-1"):
         """Create the user if needed, and return the request headers of a new session."""

@@ -28,7 +28,16 @@ async def test_put_answers_the_list_that_get_returns(scenario, client, headers):
     assert response.json() == (await client.get("/watchlist", headers=headers)).json()
 
 
-async def test_put_reorders_and_removes(scenario, headers):
+async def test_put_reorders_rows(scenario, headers):
+    first_id, second_id, third_id = await scenario.create_assets(3)
+    await scenario.put_watchlist(headers, [first_id, second_id, third_id])
+
+    response = await scenario.put_watchlist(headers, [third_id, first_id, second_id], version=1)
+
+    assert get_asset_ids(response) == [third_id, first_id, second_id]
+
+
+async def test_put_removes_the_rows_that_it_omits(scenario, headers):
     first_id, second_id, third_id = await scenario.create_assets(3)
     await scenario.put_watchlist(headers, [first_id, second_id, third_id])
 
