@@ -28,7 +28,7 @@ const { result } = concurrently(
     { command: `${PYTHON_PATH} -m dev serve`, cwd: SERVER_DIRECTORY },
     { command: ['expo start dev', ...process.argv.slice(2)].join(' ') },
   ],
-  { raw: true, killOthersOn: ['success', 'failure'] },
+  { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'first' },
 );
 result.catch(() => {
   process.exitCode = 1;
