@@ -36,10 +36,7 @@ async def create_demo_account(connection: AsyncConnection, tier: Tier, now: date
     """Create the account of `tier` with its watchlist, unless it exists."""
     user_id = DEMO_USER_IDS[tier]
     created_id = await connection.scalar(
-        insert(User)
-        .values(id=user_id, created_at=now, digest_enabled=tier is Tier.SUBSCRIBER)
-        .on_conflict_do_nothing()
-        .returning(User.id)
+        insert(User).values(id=user_id, created_at=now).on_conflict_do_nothing().returning(User.id)
     )
     if created_id is None:
         return
