@@ -19,6 +19,11 @@ export function runUnanimousDay(marketId: string, rating: string): Promise<void>
   return runTradingDay(marketId, Array(3).fill([rating, 70]));
 }
 
+/** Runs the demo models on the next trading day of every market. */
+export async function runDemoDay(): Promise<void> {
+  await apiClient.post('/dev/next-trading-day');
+}
+
 export async function getNewestRunState(marketId: string): Promise<string> {
   const { data } = await apiClient.get('/ready');
   return data.markets.find((market) => market.marketId === marketId).state;
