@@ -78,18 +78,20 @@ export function setOnline(isConnected: boolean) {
   act(() => setNetworkState({ isConnected }));
 }
 
-beforeAll(async () => {
-  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
-  stubServer.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-});
-
-beforeEach(() => {
+beforeEach(async () => {
   responders = createDefaultResponses();
   requests = [];
   expiredTokens.clear();
   setNetworkState({ isConnected: true });
+  // Each test has its own port, so a request that the previous test left in flight cannot reach this one.
+  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+  stubServer.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 });
 
-afterEach(() => server.closeAllConnections());
-
-afterAll(() => new Promise((resolve) => server.close(resolve)));
+afterEach(
+  () =>
+    new Promise((resolve) => {
+      server.close(resolve);
+      server.closeAllConnections();
+    }),
+);
