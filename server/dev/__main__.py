@@ -11,7 +11,7 @@ from dev.databases import get_database_url
 from dev.environment import load_dev_configuration, open_environment
 from dev.history import build_history
 from dev.preparation import prepare_database
-from polyvane.assets.queries import HISTORY_DAY_COUNT
+from polyvane.analysis.history import HISTORY_DAY_COUNT
 from polyvane.cli.main import exit_on_expected_error
 from polyvane.logs import configure_logging
 

@@ -1,9 +1,10 @@
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from polyvane.analysis.history import select_history
 from polyvane.analysis.indices import MIN_CANDLE_COUNT
 from polyvane.analysis.tables import AssetAnalysis
 from polyvane.assets.comparison import find_agreement, lock_opinions, sort_opinions
@@ -22,7 +23,6 @@ from polyvane.candles.queries import load_candle_windows
 from polyvane.opinions.tables import ModelOpinion
 
 CHART_CANDLE_COUNT = 120
-HISTORY_DAY_COUNT = 90
 
 SELECT_RATED_ASSET = select_rated_assets().where(Asset.id == bindparam("asset_id"))
 
@@ -81,14 +81,5 @@ async def list_opinions(connection: AsyncConnection, asset_id: str, run_id: int)
 
 
 async def list_asset_history(connection: AsyncConnection, asset_id: str) -> list[IndexValues]:
-    """Return the analyses of the 90 days that end with the newest one, oldest first."""
-    newest_date = select(func.max(AssetAnalysis.date)).where(AssetAnalysis.asset_id == asset_id)
-    rows = await connection.execute(
-        select(AssetAnalysis)
-        .where(
-            AssetAnalysis.asset_id == asset_id,
-            AssetAnalysis.date > newest_date.scalar_subquery() - HISTORY_DAY_COUNT,
-        )
-        .order_by(AssetAnalysis.date)
-    )
+    rows = await connection.execute(select_history(AssetAnalysis, AssetAnalysis.asset_id == asset_id))
     return [IndexValues.model_validate(row) for row in rows]

@@ -2,11 +2,11 @@ from collections import Counter
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from polyvane.analysis.history import select_history
 from polyvane.analysis.tables import AssetAnalysis, MarketIndex
-from polyvane.assets.queries import HISTORY_DAY_COUNT
 from polyvane.assets.rows import newest_run_date, select_rated_assets
 from polyvane.assets.schemas import RatedAsset
 from polyvane.assets.tables import Asset
@@ -89,14 +89,5 @@ def build_highlights(asset_rows: Sequence[Row[*tuple[Any, ...]]]) -> list[Highli
 
 
 async def list_market_history(connection: AsyncConnection, market_id: str) -> list[MarketIndexValues]:
-    """Return the indices of the 90 days that end with the newest one, oldest first."""
-    newest_date = select(func.max(MarketIndex.date)).where(MarketIndex.market_id == market_id)
-    rows = await connection.execute(
-        select(MarketIndex)
-        .where(
-            MarketIndex.market_id == market_id,
-            MarketIndex.date > newest_date.scalar_subquery() - HISTORY_DAY_COUNT,
-        )
-        .order_by(MarketIndex.date)
-    )
+    rows = await connection.execute(select_history(MarketIndex, MarketIndex.market_id == market_id))
     return [MarketIndexValues.model_validate(row) for row in rows]
